@@ -1,0 +1,3 @@
+export const LANGUAGES = ['en', 'id', 'es', 'pt-BR', 'ja', 'th'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
