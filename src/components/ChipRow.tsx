@@ -1,0 +1,23 @@
+import { Chip } from './Chip';
+import { Rail } from './Rail';
+import type { SingleChoiceProps } from './types';
+
+export const ChipRow = <Value extends string | number | null>({
+  label,
+  options,
+  value,
+  onChange,
+}: SingleChoiceProps<Value>) => (
+  <Rail role="radiogroup" aria-label={label}>
+    {options.map(option => (
+      <Chip
+        key={String(option.value)}
+        label={option.label}
+        aria-label={option.accessibilityLabel}
+        icon={option.icon}
+        isSelected={option.value === value}
+        onPress={() => onChange(option.value)}
+      />
+    ))}
+  </Rail>
+);
