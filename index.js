@@ -1,9 +1,12 @@
-/**
- * @format
- */
+import axios from 'axios';
+import { App } from './App';
+import { runBackgroundTask } from './src/app/runBackgroundTask';
+import { phoneDevice } from './src/services/phone';
+import { registerApp } from './src/services/phone/registerApp';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp({
+  App,
+  runBackgroundTask,
+  transport: axios.getAdapter('xhr'),
+  device: phoneDevice,
+});
