@@ -37,6 +37,14 @@ export const createAccountCommands = (state: StandInState) => ({
     state.getAccountByUsername(username).updateConfig(changes);
   },
 
+  /** The same for a player without a login, such as one from `getLobby`. */
+  configurePlayer: ({
+    puuid,
+    ...changes
+  }: { puuid: string } & Partial<AccountConfig>) => {
+    state.getAccount(puuid).updateConfig(changes);
+  },
+
   getLoadoutWrites: () => state.loadoutWrites,
 
   /** Simulates a change made in the game. */

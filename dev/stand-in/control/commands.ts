@@ -1,6 +1,7 @@
 import type { StandInState } from '../state/StandInState';
 import { createAccountCommands } from './accountCommands';
 import { createAuthCommands } from './authCommands';
+import { createMatchCommands } from './matchCommands';
 import { createNetworkCommands } from './networkCommands';
 import { createShopCommands } from './shopCommands';
 
@@ -19,6 +20,7 @@ export const createCommands = (state: StandInState) => ({
   ...createAuthCommands(state),
   ...createShopCommands(state),
   ...createAccountCommands(state),
+  ...createMatchCommands(state),
 });
 
 export type Commands = ReturnType<typeof createCommands>;

@@ -7,11 +7,9 @@ import {
 import type { Request, Response } from 'express';
 import { readBearerToken, verifyToken } from '../auth/tokens';
 import { StandInState } from '../state/StandInState';
+import { CLIENT_PLATFORM } from './clientPlatform';
 import { createGameError, createNotFoundError } from './errors';
 import { listRegionHosts } from './hosts';
-
-const CLIENT_PLATFORM =
-  'ew0KCSJwbGF0Zm9ybVR5cGUiOiAiUEMiLA0KCSJwbGF0Zm9ybU9TIjogIldpbmRvd3MiLA0KCSJwbGF0Zm9ybU9TVmVyc2lvbiI6ICIxMC4wLjE5MDQyLjEuMjU2LjY0Yml0IiwNCgkicGxhdGZvcm1DaGlwc2V0IjogIlVua25vd24iDQp9';
 
 const createBadClaimsError = () =>
   createGameError(

@@ -49,7 +49,7 @@ export const getArtwork = (id: string, fallbackShapes: string[]): Artwork => {
   );
 };
 
-/** Fixes the shape of an id from a captured catalogue. */
-export const registerShape = (id: string, shape: string) => {
-  getArtworkIndex().set(id, getArtwork(id, [shape]));
+/** Fixes the shape of an id from a captured catalogue. Ids with the same `colorSeed` share their colors. */
+export const registerShape = (id: string, shape: string, colorSeed = id) => {
+  getArtworkIndex().set(id, getArtwork(colorSeed, [shape]));
 };

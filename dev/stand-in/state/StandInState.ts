@@ -39,7 +39,10 @@ export class StandInState {
   private accounts = new Map<string, Account>();
 
   reset() {
-    Object.assign(this, new StandInState());
+    // A lower generation would put tokens that are already issued out of reach of `expireTokens`.
+    Object.assign(this, new StandInState(), {
+      tokenGeneration: this.tokenGeneration,
+    });
   }
 
   getTime() {
@@ -60,6 +63,12 @@ export class StandInState {
           : createGeneratedConfig(puuid),
       );
     });
+  }
+
+  findMatch(matchId: string) {
+    return [...this.accounts.values()]
+      .flatMap(account => account.getMatches())
+      .find(match => match.id === matchId);
   }
 
   getAccountByUsername(username: string) {

@@ -3,7 +3,7 @@ import { getLogin, type StandInState } from '../state/StandInState';
 import { createRandom } from '../utils/random';
 import { getDayIndex } from '../utils/time';
 import { getSkin, getSkinsForSale, PATCH_DAY_SKIN } from '../world/skins';
-import { createOwnedItems, FIRST_SHOP_SKIN_NAMES } from './inventory';
+import { getInitialItems, FIRST_SHOP_SKIN_NAMES } from './inventory';
 
 const OFFER_COUNT = 4;
 const OWNED_OFFER_INDEX = 2;
@@ -14,7 +14,7 @@ const generateDailySkins = ({ puuid, config }: Account, dayIndex: number) => {
     return FIRST_SHOP_SKIN_NAMES.map(getSkin);
   }
   // The initial inventory is used, so that `revokeItem` leaves the shop unchanged.
-  const ownedItems = new Set(createOwnedItems(puuid, config));
+  const ownedItems = new Set(getInitialItems(puuid, config));
   const ownedSkins = getSkinsForSale().filter(skin => ownedItems.has(skin));
   const random = createRandom('shop', puuid, config.seed, dayIndex);
   const skins = random.pickMany(

@@ -1,4 +1,5 @@
 import type { AccountConfig } from '../state/accountConfig';
+import { getOrCreate } from '../utils/collections';
 import { createRandom, createUuid } from '../utils/random';
 import { getAccessories, getAccessory } from '../world/accessories';
 import { AGENTS } from '../world/agents';
@@ -52,7 +53,7 @@ const listFixedItems = (): Item[] => [
     .slice(0, 1),
 ];
 
-export const createOwnedItems = (
+const createOwnedItems = (
   puuid: string,
   { seed, itemCount }: AccountConfig,
 ): Item[] => {
@@ -79,6 +80,16 @@ export const createOwnedItems = (
     ),
   ];
 };
+
+const initialItemsCache = new Map<string, Item[]>();
+
+/** The items that an account starts with. The cache outlives `reset`, since every scoreboard needs ten inventories. */
+export const getInitialItems = (puuid: string, config: AccountConfig) =>
+  getOrCreate(
+    initialItemsCache,
+    [puuid, config.seed, config.itemCount].join(),
+    () => createOwnedItems(puuid, config),
+  );
 
 /** Every second skin is fully upgraded; the rest have two levels and no variant. The base chroma is never listed. */
 const createSkinEntitlements = (

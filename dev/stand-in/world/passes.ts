@@ -22,6 +22,10 @@ export const getPassId = (actId: string) => createUuid('pass', actId);
 export const getTotalXpForLevel = (level: number) =>
   sumBy(LEVEL_COSTS.slice(0, level), cost => cost);
 
+/** The XP of an account that is 60% of the way from `level` to the next. */
+export const getInitialPassXp = (level: number) =>
+  getTotalXpForLevel(level) + Math.round((LEVEL_COSTS[level] ?? 0) * 0.6);
+
 export const getLevelForTotalXp = (totalXp: number) =>
   LEVEL_COSTS.filter((_, index) => getTotalXpForLevel(index + 1) <= totalXp)
     .length;
