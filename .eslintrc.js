@@ -8,7 +8,8 @@ const layers = [
   ['store'],
   ['services'],
   ['i18n', 'theme'],
-  ['config', 'utils'],
+  ['config'],
+  ['utils'],
 ];
 
 const layerZones = layers.flatMap((layer, layerIndex) =>
@@ -56,6 +57,7 @@ module.exports = {
   plugins: ['import'],
   ignorePatterns: ['build', 'test-results', '!.eslintrc.js'],
   settings: {
+    'import/ignore': ['node_modules'],
     'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } },
     'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
   },

@@ -11,3 +11,11 @@ export interface Resource<Data> {
   /** Never rejects: a failed reload sets `failure`. */
   reload(): Promise<unknown>;
 }
+
+/** The part of a `useQuery` or `useInfiniteQuery` result that makes a `Resource`. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  dataUpdatedAt: number;
+  refetch(): Promise<unknown>;
+}

@@ -1,0 +1,3 @@
+export const REGIONS = ['na', 'eu', 'ap', 'kr', 'latam', 'br'] as const;
+
+export type Region = (typeof REGIONS)[number];

@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../../utils/createRequiredContext';
+import type { AccountScope } from './types';
+
+export const [ScopeContext, useScope] =
+  createRequiredContext<AccountScope>('ScopeContext');

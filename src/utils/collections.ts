@@ -1,0 +1,19 @@
+export const sumBy = <Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+) => items.reduce((total, item) => total + getValue(item), 0);
+
+/** Hermes has no `Map.groupBy`. Groups keep the order of their first item. */
+export const groupBy = <Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+) => {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return groups;
+};
