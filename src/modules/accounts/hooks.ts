@@ -1,0 +1,37 @@
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../../services/context';
+import {
+  EMPTY_ACCOUNT_LIST,
+  getAccountsStore,
+} from '../../store/accounts.store';
+import { findAccount } from './accountList';
+import { createSignInFlow } from './signInFlow';
+
+export const useAccounts = () =>
+  useStore(
+    getAccountsStore(useServices()),
+    ({ value = EMPTY_ACCOUNT_LIST }) => value.accounts,
+  );
+
+export const useActiveAccount = () =>
+  useStore(getAccountsStore(useServices()), ({ value = EMPTY_ACCOUNT_LIST }) =>
+    findAccount(value, value.activeId),
+  );
+
+export const useSignInFlow = (accountId?: string) => {
+  const services = useServices();
+  const flow = useMemo(
+    () => createSignInFlow(services, accountId),
+    [services, accountId],
+  );
+
+  useEffect(() => {
+    void flow.openPage();
+    return () => {
+      void flow.clearCookies();
+    };
+  }, [flow]);
+
+  return { flow, state: useStore(flow.store) };
+};

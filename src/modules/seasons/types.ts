@@ -1,0 +1,6 @@
+export interface Act {
+  id: string;
+  startsAt: number | null;
+  endsAt: number | null;
+  isActive: boolean;
+}
