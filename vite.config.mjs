@@ -44,6 +44,9 @@ export default ({ mode }) => ({
     outDir: '../../build/preview',
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
-    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
+    rolldownOptions: {
+      moduleTypes,
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
+    },
   },
 });

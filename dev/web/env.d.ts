@@ -1,0 +1,3 @@
+interface ImportMeta {
+  env: { VITE_STAND_IN_URL: string };
+}

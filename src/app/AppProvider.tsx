@@ -1,0 +1,37 @@
+import type { PropsWithChildren } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { ToastHost } from '../components/ToastHost';
+import { ServicesContext } from '../services/context';
+import { DeviceContext } from '../services/device/context';
+import { getServices } from '../services/getServices';
+import type { Environment } from '../services/types';
+import { AppTasks } from './AppTasks';
+import { StartupGate } from './StartupGate';
+import { useSystemEvents } from './useSystemEvents';
+
+export const AppProvider = ({
+  children,
+  ...environment
+}: PropsWithChildren<Environment>) => {
+  useSystemEvents();
+
+  return (
+    <ServicesContext value={getServices(environment)}>
+      <DeviceContext value={environment.device}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <StartupGate>
+              {children}
+              <AppTasks />
+              <ToastHost />
+            </StartupGate>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </DeviceContext>
+    </ServicesContext>
+  );
+};

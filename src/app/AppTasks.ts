@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { showFailureToast } from '../components/toast';
+import { cleanUpAccounts } from '../modules/accounts/lifecycle';
+import { useCatalogueUpdate } from '../modules/catalogue/hooks';
+import { useServices } from '../services/context';
+import { Failure } from '../services/failure';
+import { ignoreError } from '../utils/promises';
+import { runBackgroundTask } from './runBackgroundTask';
+
+/** Work that belongs to no screen and starts once the stored state is loaded. */
+export const AppTasks = () => {
+  const services = useServices();
+
+  useCatalogueUpdate({ enabled: true });
+
+  useEffect(
+    () =>
+      services.subscribeToWriteFailures(() =>
+        showFailureToast(new Failure('storage', 'A write failed')),
+      ),
+    [services],
+  );
+
+  useEffect(() => {
+    cleanUpAccounts(services).catch(showFailureToast);
+    // Rejects when the player has turned background refresh off in the system settings.
+    services.device
+      .scheduleBackgroundTask(() => runBackgroundTask(services))
+      .catch(ignoreError);
+  }, [services]);
+
+  return null;
+};

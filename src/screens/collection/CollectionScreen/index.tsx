@@ -1,0 +1,3 @@
+import { PushedScreen } from '../../shared/PushedScreen';
+
+export const CollectionScreen = () => <PushedScreen title="Collection" />;

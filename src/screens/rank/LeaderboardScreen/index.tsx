@@ -1,0 +1,3 @@
+import { PushedScreen } from '../../shared/PushedScreen';
+
+export const LeaderboardScreen = () => <PushedScreen title="Leaderboard" />;

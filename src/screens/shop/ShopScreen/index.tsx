@@ -1,0 +1,3 @@
+import { TabScreen } from '../../shared/TabScreen';
+
+export const ShopScreen = () => <TabScreen title="Shop" />;

@@ -1,0 +1,3 @@
+import { PushedScreen } from '../../shared/PushedScreen';
+
+export const ClipScreen = () => <PushedScreen title="Clip" />;

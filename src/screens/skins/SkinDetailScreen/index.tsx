@@ -1,0 +1,3 @@
+import { PushedScreen } from '../../shared/PushedScreen';
+
+export const SkinDetailScreen = () => <PushedScreen title="SkinDetail" />;
