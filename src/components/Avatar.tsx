@@ -1,6 +1,6 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
-import { createThemedStyles } from '../theme';
+import { createThemedStyles, mixColors } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Picture } from './Picture';
 
@@ -52,7 +52,10 @@ export const Avatar = ({
 
 const useStyles = createThemedStyles(({ accent, colors }) => ({
   ring: { padding: RING_GAP, borderWidth: RING_WIDTH, borderColor: accent.to },
-  picture: { flex: 1, backgroundColor: colors.raised },
+  picture: {
+    flex: 1,
+    backgroundColor: mixColors(colors.raised, accent.from, 0.25),
+  },
   badge: {
     position: 'absolute',
     right: -5,

@@ -18,6 +18,7 @@ export const Header = ({ title, actions, isCompact }: HeaderProps) => {
     <View style={headerStyles.header}>
       <Text
         role="heading"
+        aria-level={1}
         variant={isCompact || isNarrow ? 'h2' : 'h1'}
         numberOfLines={1}
         adjustsFontSizeToFit

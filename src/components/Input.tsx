@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import {
@@ -10,6 +9,7 @@ import {
   useTheme,
 } from '../theme';
 import { IsInSheetContext } from './layoutContexts';
+import { SheetTextInput } from './SheetTextInput';
 
 export interface InputProps extends TextInputProps {
   /** The accessible name. */
@@ -30,7 +30,7 @@ export const Input = ({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const InputComponent = useContext(IsInSheetContext)
-    ? BottomSheetTextInput
+    ? SheetTextInput
     : TextInput;
 
   return (

@@ -25,7 +25,7 @@ export const ItemArt = ({
     <View style={[styles.art, style]}>
       <Glow
         color={getRarityColors(theme, rarity).glow}
-        strength={theme.isDark ? 0.6 : 0.42}
+        strength={theme.isDark ? 0.52 : 0.4}
         style={styles.glow}
       />
       <Picture

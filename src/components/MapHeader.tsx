@@ -20,8 +20,8 @@ interface MapHeaderProps {
 }
 
 // The scrim keeps the status bar and the title legible on a bright map.
-const SCRIM_OPACITIES = [0.5, 0.15, 0.7, 1];
-const SCRIM_LOCATIONS = [0, 0.35, 0.66, 1];
+const SCRIM_OPACITIES = [0.5, 0.15, 0.66, 1];
+const SCRIM_LOCATIONS = [0, 0.3, 0.62, 0.95];
 
 /** Extends under the status bar: render it above the scrolling content of an `isEdgeToEdge` screen. */
 export const MapHeader = ({
@@ -59,7 +59,11 @@ export const MapHeader = ({
         />
         <PushedHeader onBack={onBack} actions={actions} />
         <View style={[styles.summary, isNarrow && styles.narrowSummary]}>
-          <Text role="heading" variant={isNarrow ? 'h1' : 'display'}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={isNarrow ? 'h1' : 'display'}
+          >
             {title}
           </Text>
           <View style={styles.details}>

@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import { View } from 'react-native';
-import { applyAlpha, createThemedStyles, radii, spacing } from '../theme';
+import { createThemedStyles, radii, spacing } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { IsInScrollViewContext } from './layoutContexts';
 import { Text } from './Text';
@@ -47,7 +47,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.card,
-    backgroundColor: applyAlpha(colors.warning, 0.12),
+    backgroundColor: colors.warningFill,
   },
   margins: { marginHorizontal: spacing.margin, marginBottom: spacing.sm },
   message: { flexShrink: 1, paddingVertical: spacing.sm },

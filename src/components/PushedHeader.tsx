@@ -24,6 +24,7 @@ export const PushedHeader = ({ title, onBack, actions }: PushedHeaderProps) => {
       {title !== undefined && (
         <Text
           role="heading"
+          aria-level={1}
           variant="h3"
           align="center"
           numberOfLines={2}

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { applyAlpha, createThemedStyles, radii, spacing } from '../theme';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetContent, type SheetContentProps } from './SheetContent';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { useSheetPresentation } from './useSheetPresentation';
 
 interface OpenSheetProps extends SheetContentProps {
@@ -22,6 +23,7 @@ const SPRING_CONFIG = {
   mass: 1,
   overshootClamping: true,
 };
+const SCREEN_HEADER_HEIGHT = 60;
 const TALL_SNAP_POINTS = ['100%'];
 
 const ModalContainer = ({ children }: PropsWithChildren) => {
@@ -51,6 +53,7 @@ const OpenSheet = ({
   ...contentProps
 }: OpenSheetProps) => {
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowScreen();
   const { modalRef, requestClose } = useSheetPresentation(onClose);
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -64,7 +67,7 @@ const OpenSheet = ({
       ref={modalRef}
       onDismiss={requestClose}
       stackBehavior="push"
-      topInset={insets.top + spacing.lg}
+      topInset={insets.top + (isNarrow ? spacing.sm : SCREEN_HEADER_HEIGHT)}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
       enablePanDownToClose={canSwipeToClose}

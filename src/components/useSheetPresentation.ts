@@ -1,6 +1,6 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 /**
  * Presents the modal while the caller is mounted. `requestClose` is stable, and does nothing
@@ -31,6 +31,9 @@ export const useSheetPresentation = (onClose: () => void) => {
   }, []);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {

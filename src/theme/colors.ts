@@ -34,6 +34,7 @@ const dark = {
   loss: '#FF8593',
   draw: '#BDB5D4',
   warning: '#FFC163',
+  warningFill: applyAlpha('#FFC163', 0.12),
   gold: '#F8D65A',
 };
 
@@ -55,6 +56,7 @@ const light: Palette = {
   loss: '#B81C37',
   draw: '#4E4667',
   warning: '#8A4700',
+  warningFill: '#FFEBCB',
   gold: '#7A5C00',
 };
 
