@@ -22,6 +22,9 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['**/*.test.tsx'],
       resolver: 'react-native-reanimated/jest/resolver',
+      moduleNameMapper: {
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      },
       transform: { '\\.mjs$': 'babel-jest' },
       setupFilesAfterEnv: ['./__tests__/support/setUpNative.js'],
     },

@@ -4,6 +4,7 @@ import { runBackgroundTask } from '../../src/app/runBackgroundTask';
 import { createStandInTransport } from '../stand-in/client/transport';
 import { createBrowserDevice } from './device/createBrowserDevice';
 import { openLink } from './device/links';
+import './matchNativeBehavior';
 
 /** What a phone's operating system does to the app. The control panel and the journeys call these. */
 export interface PhoneSystem {

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useContext, useMemo } from 'react';
 import { ScopeContext } from '../services/account/context';
 import { useTheme } from '../theme';
-import { SignedInNavigator } from './SignedInNavigator';
+import { SignedInRoot } from './SignedInRoot';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
 export const RootNavigator = () => {
@@ -19,7 +19,7 @@ export const RootNavigator = () => {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      {isSignedIn ? <SignedInNavigator /> : <SignedOutNavigator />}
+      {isSignedIn ? <SignedInRoot /> : <SignedOutNavigator />}
     </NavigationContainer>
   );
 };

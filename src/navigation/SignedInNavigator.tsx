@@ -1,5 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { OpenSignInContext } from '../components/OpenSignInContext';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { AgentDetailScreen } from '../screens/collection/AgentDetailScreen';
 import { AgentsScreen } from '../screens/collection/AgentsScreen';
@@ -22,67 +20,37 @@ import { SkinDetailScreen } from '../screens/skins/SkinDetailScreen';
 import { WishlistScreen } from '../screens/skins/WishlistScreen';
 import { signInOptions, Stack, stackProps } from './stack';
 import { TabNavigator } from './TabNavigator';
-import { useSignInPrompt } from './useSignInPrompt';
 
 /** Metro inlines each import at its use, so `getComponent` loads a screen when it is first opened. */
-export const SignedInNavigator = () => {
-  const openSignIn = useSignInPrompt();
-
-  return (
-    <OpenSignInContext value={openSignIn}>
-      <BottomSheetModalProvider>
-        <Stack.Navigator {...stackProps}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen
-            name="SignIn"
-            getComponent={() => SignInScreen}
-            options={signInOptions}
-          />
-          <Stack.Screen name="Bundle" getComponent={() => BundleScreen} />
-          <Stack.Screen name="History" getComponent={() => HistoryScreen} />
-          <Stack.Screen
-            name="SkinDetail"
-            getComponent={() => SkinDetailScreen}
-          />
-          <Stack.Screen name="Clip" getComponent={() => ClipScreen} />
-          <Stack.Screen name="Wishlist" getComponent={() => WishlistScreen} />
-          <Stack.Screen name="AllSkins" getComponent={() => AllSkinsScreen} />
-          <Stack.Screen
-            name="PlayerCards"
-            getComponent={() => PlayerCardsScreen}
-          />
-          <Stack.Screen
-            name="Collection"
-            getComponent={() => CollectionScreen}
-          />
-          <Stack.Screen name="Agents" getComponent={() => AgentsScreen} />
-          <Stack.Screen
-            name="AgentDetail"
-            getComponent={() => AgentDetailScreen}
-          />
-          <Stack.Screen
-            name="Scoreboard"
-            getComponent={() => ScoreboardScreen}
-          />
-          <Stack.Screen
-            name="MatchStats"
-            getComponent={() => MatchStatsScreen}
-          />
-          <Stack.Screen name="Rank" getComponent={() => RankScreen} />
-          <Stack.Screen
-            name="Leaderboard"
-            getComponent={() => LeaderboardScreen}
-          />
-          <Stack.Screen name="LiveLobby" getComponent={() => LiveLobbyScreen} />
-          <Stack.Screen
-            name="PlayerSummary"
-            getComponent={() => PlayerSummaryScreen}
-          />
-          <Stack.Screen name="Premier" getComponent={() => PremierScreen} />
-          <Stack.Screen name="Esports" getComponent={() => EsportsScreen} />
-          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
-        </Stack.Navigator>
-      </BottomSheetModalProvider>
-    </OpenSignInContext>
-  );
-};
+export const SignedInNavigator = () => (
+  <Stack.Navigator {...stackProps}>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen
+      name="SignIn"
+      getComponent={() => SignInScreen}
+      options={signInOptions}
+    />
+    <Stack.Screen name="Bundle" getComponent={() => BundleScreen} />
+    <Stack.Screen name="History" getComponent={() => HistoryScreen} />
+    <Stack.Screen name="SkinDetail" getComponent={() => SkinDetailScreen} />
+    <Stack.Screen name="Clip" getComponent={() => ClipScreen} />
+    <Stack.Screen name="Wishlist" getComponent={() => WishlistScreen} />
+    <Stack.Screen name="AllSkins" getComponent={() => AllSkinsScreen} />
+    <Stack.Screen name="PlayerCards" getComponent={() => PlayerCardsScreen} />
+    <Stack.Screen name="Collection" getComponent={() => CollectionScreen} />
+    <Stack.Screen name="Agents" getComponent={() => AgentsScreen} />
+    <Stack.Screen name="AgentDetail" getComponent={() => AgentDetailScreen} />
+    <Stack.Screen name="Scoreboard" getComponent={() => ScoreboardScreen} />
+    <Stack.Screen name="MatchStats" getComponent={() => MatchStatsScreen} />
+    <Stack.Screen name="Rank" getComponent={() => RankScreen} />
+    <Stack.Screen name="Leaderboard" getComponent={() => LeaderboardScreen} />
+    <Stack.Screen name="LiveLobby" getComponent={() => LiveLobbyScreen} />
+    <Stack.Screen
+      name="PlayerSummary"
+      getComponent={() => PlayerSummaryScreen}
+    />
+    <Stack.Screen name="Premier" getComponent={() => PremierScreen} />
+    <Stack.Screen name="Esports" getComponent={() => EsportsScreen} />
+    <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+  </Stack.Navigator>
+);

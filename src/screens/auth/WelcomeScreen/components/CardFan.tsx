@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   backCard: { position: 'absolute', width: 160, height: 192 },
-  frontCard: { top: 44, width: 188, height: 206 },
+  frontCard: { position: 'absolute', bottom: 0, width: 188, height: 206 },
   frontContent: {
     flex: 1,
     justifyContent: 'space-between',

@@ -1,27 +1,26 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useScope } from '../services/account/context';
 import { getSignInPromptStore } from '../store/signInPrompt.store';
 
-/** Opens the sign-in page when the active account's session asks for it, and returns the opener. */
-export const useSignInPrompt = () => {
+/** Opens the sign-in page when it is requested for the active account. */
+export const SignInPrompt = () => {
   const navigation = useNavigation();
+  const { dismissAll } = useBottomSheetModal();
   const scope = useScope();
   const promptStore = getSignInPromptStore(scope);
   const { isRequested } = useStore(promptStore);
 
-  const openSignIn = useCallback(
-    () => navigation.navigate('SignIn', { accountId: scope.accountId }),
-    [navigation, scope],
-  );
-
   useEffect(() => {
     if (isRequested) {
       promptStore.setState({ isRequested: false });
-      openSignIn();
+      // Sheets render above the stack and would cover the page.
+      dismissAll();
+      navigation.navigate('SignIn', { accountId: scope.accountId });
     }
-  }, [isRequested, promptStore, openSignIn]);
+  }, [isRequested, promptStore, dismissAll, navigation, scope]);
 
-  return openSignIn;
+  return null;
 };

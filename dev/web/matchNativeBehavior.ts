@@ -1,0 +1,21 @@
+import { TextInput } from 'react-native';
+
+// The bottom sheet calls this method on blur; react-native-web has only its deprecated name.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+});
+
+// A browser scrolls an `overflow: hidden` view to reveal a focused input, which displaces a sheet
+// that is still sliding in. A phone never does.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (
+      target instanceof Element &&
+      getComputedStyle(target).overflowY === 'hidden'
+    ) {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);

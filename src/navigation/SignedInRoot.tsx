@@ -1,0 +1,22 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { useCallback } from 'react';
+import { OpenSignInContext } from '../components/OpenSignInContext';
+import { useScope } from '../services/account/context';
+import { requestSignInPrompt } from '../store/signInPrompt.store';
+import { SignedInNavigator } from './SignedInNavigator';
+import { SignInPrompt } from './SignInPrompt';
+
+/** The screens of the active account, and what can appear above any of them. */
+export const SignedInRoot = () => {
+  const scope = useScope();
+  const openSignIn = useCallback(() => requestSignInPrompt(scope), [scope]);
+
+  return (
+    <OpenSignInContext value={openSignIn}>
+      <BottomSheetModalProvider>
+        <SignedInNavigator />
+        <SignInPrompt />
+      </BottomSheetModalProvider>
+    </OpenSignInContext>
+  );
+};
