@@ -1,17 +1,15 @@
 import type { Device } from '../../src/services/device/types';
 import { phoneDevice } from '../../src/services/phone';
-import { toStandInUrl } from '../stand-in/client/urls';
+import { redirectToStandIn } from '../shared/redirectToStandIn';
 
 // Keeps test accounts apart from real ones in the same installation.
 const STORAGE_PREFIX = 'stand-in-';
 
-const { keystore, webCookies, SignInView, Image, Video } = phoneDevice;
+const { keystore } = phoneDevice;
 
 /** The phone's own libraries, with every URL that they load pointed at the stand-in. */
-export const createStandInDevice = (standInUrl: string): Device => {
-  const mapUrl = (url: string) => toStandInUrl(standInUrl, url);
-
-  return {
+export const createStandInDevice = (standInUrl: string): Device =>
+  redirectToStandIn(standInUrl, {
     ...phoneDevice,
     keystore: {
       read: key => keystore.read(STORAGE_PREFIX + key),
@@ -23,14 +21,4 @@ export const createStandInDevice = (standInUrl: string): Device => {
           .map(key => key.slice(STORAGE_PREFIX.length)),
     },
     openDatabase: name => phoneDevice.openDatabase(STORAGE_PREFIX + name),
-    webCookies: {
-      read: url => webCookies.read(mapUrl(url)),
-      write: (url, cookies) => webCookies.write(mapUrl(url), cookies),
-      clear: webCookies.clear,
-    },
-    SignInView: props => <SignInView {...props} url={mapUrl(props.url)} />,
-    Image: props => <Image {...props} uri={mapUrl(props.uri)} />,
-    prefetchImages: uris => phoneDevice.prefetchImages(uris.map(mapUrl)),
-    Video: props => <Video {...props} uri={mapUrl(props.uri)} />,
-  };
-};
+  });
