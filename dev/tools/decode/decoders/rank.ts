@@ -1,1 +1,7 @@
-export const rankDecoders = {};
+import { rankHistorySchema } from '../../../../src/modules/rank/schema';
+import { summarizeRank } from '../../../../src/modules/rank/summarizeRank';
+import { parseResponse } from '../../../../src/services/api/schema';
+
+export const rankDecoders = {
+  mmr: (body: unknown) => summarizeRank(parseResponse(rankHistorySchema, body)),
+};
