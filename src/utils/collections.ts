@@ -17,3 +17,12 @@ export const groupBy = <Item, Key>(
   }
   return groups;
 };
+
+/** The last chunk may be shorter than `chunkSize`. */
+export const splitIntoChunks = <Item>(
+  items: readonly Item[],
+  chunkSize: number,
+) =>
+  Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
