@@ -34,3 +34,12 @@ export const createSearch = <Item>(
         );
   };
 };
+
+/** Alphabetical, ignoring case and accents. `localeCompare` is too slow on Hermes. */
+export const sortByName = <Item extends { name: string }>(
+  items: readonly Item[],
+) =>
+  items
+    .map(item => ({ item, key: normalizeSearchText(item.name) }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ item }) => item);

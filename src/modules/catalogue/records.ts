@@ -26,6 +26,7 @@ const rewardSchema = z.object({
 /** The stored row of each table. */
 export const rowSchemas = {
   weapons: z.object({ ...itemFields, category: z.string() }),
+  /** Stored in name order, so that no screen has to sort the largest table. */
   skins: z.object({
     ...itemFields,
     weaponId: z.string(),

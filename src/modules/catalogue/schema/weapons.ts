@@ -5,6 +5,7 @@ import {
   mediaUrlSchema,
   optionalIdSchema,
 } from '../../../services/api/schema';
+import { sortByName } from '../../../utils/search';
 import type { Skin, SkinDetail, TableChunk } from '../types';
 import {
   createDataSchema,
@@ -98,8 +99,10 @@ export const weaponsSchema = createDataSchema(
   },
   {
     name: 'skins',
-    rows: weapons.flatMap(weapon =>
-      weapon.skins.map(entry => toSkin(entry, weapon.uuid)),
+    rows: sortByName(
+      weapons.flatMap(weapon =>
+        weapon.skins.map(entry => toSkin(entry, weapon.uuid)),
+      ),
     ),
   },
   ...weapons.map((weapon): TableChunk => ({
