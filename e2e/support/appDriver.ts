@@ -1,9 +1,12 @@
 import { expect, type Page } from '@playwright/test';
-import type { Username } from '../../dev/stand-in/client/logins';
+import { TEST_LOGINS, type Username } from '../../dev/stand-in/client/logins';
 
 const TAB_NAMES = ['Shop', 'Loadout', 'Matches', 'Pass', 'More'] as const;
 
-/** The steps that most journeys share. They work in every language. */
+const getNamePattern = (username: Username) =>
+  new RegExp(TEST_LOGINS.find(login => login.username === username).gameName);
+
+/** The steps that most journeys share. Unless noted, they work in every language. */
 export const createAppDriver = (page: Page, appUrl: string) => {
   const launch = () => page.goto(appUrl);
 
@@ -13,6 +16,13 @@ export const createAppDriver = (page: Page, appUrl: string) => {
       .getByRole('button', { name: username, exact: true })
       .click();
     await expect(page.locator('iframe')).toHaveCount(0);
+  };
+
+  const accountButton = page.getByRole('button', { name: 'Switch account' });
+
+  const pressAccountSheetRow = async (name: string | RegExp) => {
+    await accountButton.click();
+    await page.getByRole('dialog').getByRole('button', { name }).click();
   };
 
   return {
@@ -27,6 +37,23 @@ export const createAppDriver = (page: Page, appUrl: string) => {
       await page.getByRole('button').click();
       await submitSignInPage(username);
       await expect(page.getByRole('tablist')).toBeVisible();
+    },
+
+    /** Goes from any tab to the new account's Shop tab. English only. */
+    addAccount: async (username: Username) => {
+      await pressAccountSheetRow('Add account');
+      await submitSignInPage(username);
+      await expect(accountButton).toHaveAccessibleName(
+        getNamePattern(username),
+      );
+    },
+
+    /** Works from any tab. English only. */
+    switchAccount: async (username: Username) => {
+      await pressAccountSheetRow(getNamePattern(username));
+      await expect(accountButton).toHaveAccessibleName(
+        getNamePattern(username),
+      );
     },
 
     openTab: (name: (typeof TAB_NAMES)[number]) =>

@@ -1,3 +1,5 @@
+export { version as APP_VERSION } from '../../app.json';
+
 export const APP_NAME = 'Buyphase';
 
 /** The publisher fixes this wording, so it is not translated. */

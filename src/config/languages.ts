@@ -11,3 +11,13 @@ export const GAME_LOCALES: Record<Language, string> = {
   ja: 'ja-JP',
   th: 'th-TH',
 };
+
+/** Each name is in its own language, so that a player can find theirs from any other. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  id: 'Bahasa Indonesia',
+  es: 'Español',
+  'pt-BR': 'Português (Brasil)',
+  ja: '日本語',
+  th: 'ไทย',
+};

@@ -6,6 +6,7 @@ import {
   getAccountsStore,
 } from '../../store/accounts.store';
 import { findAccount } from './accountList';
+import { removeAccount, switchAccount } from './lifecycle';
 import { createSignInFlow } from './signInFlow';
 
 export const useAccounts = () =>
@@ -18,6 +19,14 @@ export const useActiveAccount = () =>
   useStore(getAccountsStore(useServices()), ({ value = EMPTY_ACCOUNT_LIST }) =>
     findAccount(value, value.activeId),
   );
+
+export const useAccountActions = () => {
+  const services = useServices();
+  return {
+    switchAccount: (accountId: string) => switchAccount(services, accountId),
+    removeAccount: (accountId: string) => removeAccount(services, accountId),
+  };
+};
 
 export const useSignInFlow = (accountId?: string) => {
   const services = useServices();

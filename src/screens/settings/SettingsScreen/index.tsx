@@ -1,3 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { spacing } from '../../../theme';
 import { PushedScreen } from '../../shared/PushedScreen';
+import { AboutSection } from './components/AboutSection';
+import { AccentSection } from './components/AccentSection';
+import { AccountsSection } from './components/AccountsSection';
+import { LanguageSection } from './components/LanguageSection';
+import { PrivacySection } from './components/PrivacySection';
+import { ThemeSection } from './components/ThemeSection';
 
-export const SettingsScreen = () => <PushedScreen title="Settings" />;
+export const SettingsScreen = () => {
+  const { t } = useTranslation();
+
+  return (
+    <PushedScreen title={t('settings.title')}>
+      <ScrollContent gap={spacing.md}>
+        <AccountsSection />
+        <ThemeSection />
+        <AccentSection />
+        <LanguageSection />
+        <PrivacySection />
+        <AboutSection />
+      </ScrollContent>
+    </PushedScreen>
+  );
+};
