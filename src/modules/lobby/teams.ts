@@ -1,0 +1,41 @@
+import { sumBy } from '../../utils/collections';
+import { isRankedTier } from '../rank/tiers';
+import type { LobbyPhase, NamedPlayer } from './types';
+
+export interface Team {
+  side: 'allies' | 'opponents' | 'everyone';
+  players: NamedPlayer[];
+}
+
+/** The player comes first. A free-for-all, or a match that they only watch, is one list. */
+export const groupTeams = (
+  players: readonly NamedPlayer[],
+  phase: LobbyPhase,
+): Team[] => {
+  const self = players.find(player => player.isSelf);
+  if (!self) {
+    return [{ side: 'everyone', players: [...players] }];
+  }
+  const others = players.filter(player => player !== self);
+  const teammates = others.filter(player => player.teamId === self.teamId);
+  const opponents = others.filter(player => player.teamId !== self.teamId);
+  const allies: Team = { side: 'allies', players: [self, ...teammates] };
+  if (phase === 'agentSelect') {
+    return [allies];
+  }
+
+  const teamCount = new Set(players.map(player => player.teamId)).size;
+  const isFreeForAll =
+    teamCount === 1 || (teamCount > 2 && teamCount === players.length);
+  return isFreeForAll
+    ? [{ side: 'everyone', players: [self, ...others] }]
+    : [allies, { side: 'opponents', players: opponents }];
+};
+
+/** Unranked players are left out. Null when nobody is ranked. */
+export const getAverageTier = (tiers: readonly number[]) => {
+  const rankedTiers = tiers.filter(isRankedTier);
+  return rankedTiers.length > 0
+    ? Math.round(sumBy(rankedTiers, tier => tier) / rankedTiers.length)
+    : null;
+};
