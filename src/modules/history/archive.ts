@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import type { AccountScope } from '../../services/account/types';
+import { snapshotSchema } from '../../store/shop.store';
+import { groupBy } from '../../utils/collections';
+import type { Snapshot } from '../shop/types';
+import { addMissingPrices } from './prices';
+
+export const HISTORY_QUERY_KEY = ['history'] as const;
+
+const BUCKET_KEY_PREFIX = 'snapshots/';
+
+const bucketSchema = z.array(snapshotSchema);
+
+/** Uses the UTC month, so that a snapshot id maps to one bucket in every time zone. */
+const getBucketKey = (timestamp: number) =>
+  BUCKET_KEY_PREFIX + new Date(timestamp).toISOString().slice(0, 7);
+
+const getBucketRecord = (key: string) => ({
+  key,
+  version: 1,
+  schema: bucketSchema,
+});
+
+const sortNewestFirst = (snapshots: Snapshot[]) =>
+  snapshots.sort((first, second) => second.id - first.id);
+
+const readBuckets = async ({ records }: AccountScope, keys: string[]) => {
+  const buckets = await Promise.all(
+    keys.map(key => records.read(getBucketRecord(key))),
+  );
+  return buckets.flatMap(bucket => bucket ?? []);
+};
+
+const invalidateHistory = ({ queryClient }: AccountScope) => {
+  void queryClient.invalidateQueries({ queryKey: HISTORY_QUERY_KEY });
+};
+
+/** Newest first. */
+export const readAllSnapshots = async (scope: AccountScope) => {
+  const keys = await scope.records.listKeys(BUCKET_KEY_PREFIX);
+  return readBuckets(scope, keys.reverse());
+};
+
+/** The month of `timestamp` and the month before, newest first. It lists no keys, so its cost is constant. */
+export const readRecentSnapshots = (scope: AccountScope, timestamp: number) => {
+  const previousMonthEnd = new Date(timestamp).setUTCDate(0);
+  return readBuckets(scope, [timestamp, previousMonthEnd].map(getBucketKey));
+};
+
+/** Adds `snapshot`, or replaces the offers of the stored snapshot with its id. */
+export const saveSnapshot = async (scope: AccountScope, snapshot: Snapshot) => {
+  const record = getBucketRecord(getBucketKey(snapshot.id));
+  await scope.records.update(record, (bucket = []) => {
+    const stored = bucket.find(({ id }) => id === snapshot.id);
+    return sortNewestFirst([
+      { ...(stored ?? snapshot), offers: snapshot.offers },
+      ...bucket.filter(other => other !== stored),
+    ]);
+  });
+  invalidateHistory(scope);
+};
+
+/** Adds the snapshots whose id is not stored yet, and resolves to their count. */
+export const mergeSnapshots = async (
+  scope: AccountScope,
+  snapshots: readonly Snapshot[],
+) => {
+  let addedCount = 0;
+  try {
+    const groups = groupBy(snapshots, ({ id }) => getBucketKey(id));
+    for (const [key, incoming] of groups) {
+      await scope.records.update(getBucketRecord(key), (bucket = []) => {
+        const merged = new Map(
+          [...incoming, ...bucket].map(snapshot => [snapshot.id, snapshot]),
+        );
+        addedCount += merged.size - bucket.length;
+        return merged.size > bucket.length
+          ? sortNewestFirst([...merged.values()])
+          : bucket;
+      });
+    }
+    await addMissingPrices(scope, snapshots);
+  } finally {
+    invalidateHistory(scope);
+  }
+  return addedCount;
+};

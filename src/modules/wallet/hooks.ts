@@ -1,0 +1,4 @@
+import { useStoredQuery } from '../../hooks/useStoredQuery';
+import { walletQuery } from './api';
+
+export const useWallet = () => useStoredQuery(walletQuery);

@@ -1,0 +1,3 @@
+import type { Currency } from '../../config/currencies';
+
+export type Wallet = Record<Currency, number>;
