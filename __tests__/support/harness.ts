@@ -79,6 +79,17 @@ export const setUpHarness = ({ replay = false } = {}) => {
       return scope;
     },
 
+    /** Launches and signs in to each account in order, so the last one is active. */
+    launchWithAccounts: async (usernames: readonly Username[]) => {
+      const services = await harness.launchApp();
+      const scopes = [];
+      for (const username of usernames) {
+        scopes.push(await harness.signIn(services, username));
+      }
+      await harness.standIn.clearRequests();
+      return { services, scopes };
+    },
+
     relaunchAs: async (username: Username = 'collector') =>
       getAccountScope(await harness.launchApp(), getPuuid(username)),
 

@@ -19,7 +19,7 @@ export const accountSchema = z.object({
 const accountListSchema = z.object({
   accounts: z.array(accountSchema),
   activeId: z.string().nullable(),
-  /** Slots of removed accounts whose databases are not empty yet. */
+  /** Slots that may hold data of an account that is not in `accounts`. */
   slotsToClear: z.array(z.number()),
 });
 
@@ -31,10 +31,12 @@ export const EMPTY_ACCOUNT_LIST: AccountList = {
   slotsToClear: [],
 };
 
+export const ACCOUNT_LIST_KEY = 'accounts';
+
 export const getAccountsStore = memoizeByOwner((services: Services) =>
   createRecordStore(
     services.deviceRecords,
-    { key: 'accounts', version: 1, schema: accountListSchema },
+    { key: ACCOUNT_LIST_KEY, version: 1, schema: accountListSchema },
     EMPTY_ACCOUNT_LIST,
   ),
 );

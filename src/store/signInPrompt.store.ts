@@ -9,3 +9,6 @@ export const getSignInPromptStore = memoizeByOwner((_scope: AccountScope) =>
 
 export const requestSignInPrompt = (scope: AccountScope) =>
   getSignInPromptStore(scope).setState({ isRequested: true });
+
+export const clearSignInPrompt = (scope: AccountScope) =>
+  getSignInPromptStore(scope).setState({ isRequested: false });

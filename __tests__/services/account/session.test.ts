@@ -1,25 +1,17 @@
 import { focusManager } from '@tanstack/react-query';
-import { z } from 'zod';
 import { findAccount } from '../../../src/modules/accounts/accountList';
-import { endpoints } from '../../../src/services/api/endpoints';
-import { getAccountsStore } from '../../../src/store/accounts.store';
 import { getSignInPromptStore } from '../../../src/store/signInPrompt.store';
+import {
+  readAccountList,
+  RENEWAL_PATH,
+  requestWallet,
+} from '../../support/accounts';
 import { setUpHarness } from '../../support/harness';
-
-const RENEWAL_PATH = '/api/v1/authorization';
 
 const harness = setUpHarness();
 
-const requestWallet = scope =>
-  scope.request(
-    endpoints.store.wallet(scope.region, scope.accountId),
-    z.object({ Balances: z.unknown() }),
-  );
-
 const readNeedsSignIn = async scope => {
-  const list = await getAccountsStore(scope.services).update(
-    current => current,
-  );
+  const list = await readAccountList(scope.services);
   return findAccount(list, scope.accountId).needsSignIn;
 };
 

@@ -9,7 +9,9 @@ export const activateAccount = (
   list: AccountList,
   accountId: string,
 ): AccountList =>
-  findAccount(list, accountId) ? { ...list, activeId: accountId } : list;
+  accountId !== list.activeId && findAccount(list, accountId)
+    ? { ...list, activeId: accountId }
+    : list;
 
 /** Returns `list` itself when the account is gone or nothing changes, so that nothing is written. */
 export const patchAccount = (
@@ -28,6 +30,14 @@ export const patchAccount = (
     ),
   };
 };
+
+export const markSlotToClear = (
+  list: AccountList,
+  slot: number,
+): AccountList => ({
+  ...list,
+  slotsToClear: [...list.slotsToClear, slot],
+});
 
 export const appendAccount = (
   list: AccountList,
@@ -48,9 +58,9 @@ export const dropAccount = (
   }
   const accounts = list.accounts.filter(other => other !== account);
   return {
+    ...markSlotToClear(list, account.slot),
     accounts,
     activeId:
       list.activeId === accountId ? (accounts[0]?.id ?? null) : list.activeId,
-    slotsToClear: [...list.slotsToClear, account.slot],
   };
 };

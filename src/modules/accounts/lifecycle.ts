@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 import { writeCredentials } from '../../services/account/credentials';
 import type { Credentials } from '../../services/account/types';
-import { Failure } from '../../services/failure';
 import type { Services } from '../../services/types';
 import {
   EMPTY_ACCOUNT_LIST,
@@ -14,8 +13,10 @@ import {
   appendAccount,
   dropAccount,
   findAccount,
+  markSlotToClear,
   patchAccount,
 } from './accountList';
+import { deleteOrphanedData } from './orphanedData';
 import { closeAccountScope, getAccountScope } from './registry';
 import {
   clearSlot,
@@ -25,38 +26,19 @@ import {
 } from './slots';
 import type { Account, AccountProfile } from './types';
 
-/** Adding, removing and cleaning up span three stores, so they must not interleave. */
+/** Loading, adding, removing and cleaning up span three stores, so they must not interleave. */
 const getLifecycleLock = memoizeByOwner((_services: Services) => pLimit(1));
 
 /** Loads the account list, and rebuilds it from the slots when its record is missing or invalid. */
-export const loadAccounts = async (services: Services) => {
-  const store = getAccountsStore(services);
-  const isRecordMissing = (await store.load()) === EMPTY_ACCOUNT_LIST;
-  if (isRecordMissing) {
-    const owners = await readSlotOwners(services);
-    await store.update(list => owners.reduce(appendAccount, list));
-  }
-};
-
-const deleteOrphanedData = async (services: Services) => {
-  const store = getAccountsStore(services);
-  const { keystore } = services.device;
-  const list = await store.load();
-
-  try {
-    const orphanedKeys = (await keystore.listKeys()).filter(
-      key => !findAccount(list, key),
-    );
-    await Promise.all(orphanedKeys.map(key => keystore.remove(key)));
-  } catch {
-    throw new Failure('storage', 'Deleting orphaned keystore entries failed');
-  }
-
-  if (list.slotsToClear.length > 0) {
-    await Promise.all(list.slotsToClear.map(slot => clearSlot(services, slot)));
-    await store.update(current => ({ ...current, slotsToClear: [] }));
-  }
-};
+export const loadAccounts = (services: Services) =>
+  getLifecycleLock(services)(async () => {
+    const store = getAccountsStore(services);
+    const isRecordMissing = (await store.load()) === EMPTY_ACCOUNT_LIST;
+    if (isRecordMissing) {
+      const owners = await readSlotOwners(services);
+      await store.update(list => owners.reduce(appendAccount, list));
+    }
+  });
 
 /** Finishes an interrupted removal, and deletes keystore entries that iOS kept from an earlier install. */
 export const cleanUpAccounts = (services: Services) =>
@@ -67,24 +49,33 @@ const addAccount = async (
   account: Account,
   credentials: Credentials,
 ) => {
+  const store = getAccountsStore(services);
+  // If a later write is interrupted, the next launch empties the slot.
+  await store.update(list => markSlotToClear(list, account.slot));
   await clearSlot(services, account.slot);
   await writeCredentials(services.device.keystore, account.id, credentials);
   await writeSlotOwner(services, account);
   getLastTabStore(services).setState('Shop');
-  await getAccountsStore(services).update(list => appendAccount(list, account));
+  await store.update(list => appendAccount(list, account));
 };
 
 const refreshAccount = async (
   services: Services,
+  account: Account,
   profile: AccountProfile,
   credentials: Credentials,
 ) => {
   const scope = getAccountScope(services, profile.id);
+  scope.region = profile.region;
   await scope.session.setCredentials(credentials);
+  await writeSlotOwner(services, {
+    ...account,
+    ...profile,
+    needsSignIn: false,
+  });
   await getAccountsStore(services).update(list =>
     activateAccount(patchAccount(list, profile.id, profile), profile.id),
   );
-  scope.region = profile.region;
   void scope.queryClient.invalidateQueries({
     predicate: query => query.state.status === 'error',
   });
@@ -98,8 +89,9 @@ export const saveAccount = (
 ) =>
   getLifecycleLock(services)(async (): Promise<'saved' | 'limitReached'> => {
     const list = await getAccountsStore(services).load();
-    if (findAccount(list, profile.id)) {
-      await refreshAccount(services, profile, credentials);
+    const knownAccount = findAccount(list, profile.id);
+    if (knownAccount) {
+      await refreshAccount(services, knownAccount, profile, credentials);
       return 'saved';
     }
 

@@ -6,7 +6,10 @@ import {
   EMPTY_ACCOUNT_LIST,
   getAccountsStore,
 } from '../../store/accounts.store';
-import { requestSignInPrompt } from '../../store/signInPrompt.store';
+import {
+  clearSignInPrompt,
+  requestSignInPrompt,
+} from '../../store/signInPrompt.store';
 import { memoizeByOwner } from '../../utils/memoizeByOwner';
 import { ignoreError } from '../../utils/promises';
 import { findAccount, patchAccount } from './accountList';
@@ -23,7 +26,9 @@ const createScope = (services: Services, { id, region, slot }: Account) => {
     region,
     databaseName: getSlotDatabaseName(slot),
     onSessionStatus: status => {
-      if (status !== 'valid') {
+      if (status === 'valid') {
+        clearSignInPrompt(scope);
+      } else {
         requestSignInPrompt(scope);
       }
       if (status !== 'blocked') {

@@ -5,6 +5,9 @@ import { decodeRecord, encodeRecord } from './envelope';
 import { createKeyedQueue } from './keyedQueue';
 import type { RecordDatabase, RecordDefinition } from './types';
 
+/** The prefix of the keys under which unreadable values of `key` are kept. */
+export const getQuarantinePrefix = (key: string) => `quarantine/${key}/`;
+
 export const createRecordDatabase = (
   database: KeyValueDatabase,
   onWriteFailure: () => void,
@@ -49,7 +52,7 @@ export const createRecordDatabase = (
     const value = decodeRecord(record, text);
     if (value === undefined) {
       // The text is kept under another key, so that the next write cannot destroy it.
-      await writeText(`quarantine/${record.key}/${Date.now()}`, text);
+      await writeText(`${getQuarantinePrefix(record.key)}${Date.now()}`, text);
       await writeText(record.key, null);
     }
     return value;
