@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { version } from '../../../package.json';
+import { version } from '../../../app.json';
 import { LANGUAGES } from '../../../src/config/languages';
 import { readPlistStrings } from './plist';
 import {
