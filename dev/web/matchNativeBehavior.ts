@@ -1,4 +1,12 @@
-import { TextInput } from 'react-native';
+import { Appearance, type ColorSchemeName, TextInput } from 'react-native';
+
+// react-native-web lacks this method.
+Object.assign(Appearance, {
+  setColorScheme: (colorScheme: ColorSchemeName) => {
+    document.documentElement.style.colorScheme =
+      colorScheme === 'unspecified' ? '' : colorScheme;
+  },
+});
 
 // The bottom sheet calls this method on blur; react-native-web has only its deprecated name.
 Object.assign(TextInput.State, {

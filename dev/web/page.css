@@ -1,9 +1,12 @@
+html {
+  color-scheme: light dark;
+}
+
 html,
 body,
 #root {
   height: 100%;
   margin: 0;
-  color-scheme: light dark;
 }
 
 #root {
