@@ -1,4 +1,6 @@
+import type { Rarity } from '../../config/rarities';
 import type { CatalogueItem } from '../catalogue/types';
+import type { SkinListing } from '../skins/types';
 
 export type AccessoryKind = 'charm' | 'card' | 'spray' | 'title';
 
@@ -13,4 +15,15 @@ export interface CollectionSummary {
   itemCount: number;
   /** The two rarest owned skins. */
   imageUrls: string[];
+}
+
+export type ItemListing = SkinListing | AccessoryListing;
+
+export interface Collection {
+  /** In name order. */
+  skins: SkinListing[];
+  estimatedValue: number;
+  /** Lowest rarity first. */
+  rarityCounts: { rarity: Rarity; count: number }[];
+  countsByKind: Record<CollectionKind, number>;
 }

@@ -1,0 +1,70 @@
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { ScrollList } from '../../../components/ScrollList';
+import { SkeletonGrid } from '../../../components/SkeletonGrid';
+import type { ItemListing } from '../../../modules/collection/types';
+import { radii, spacing } from '../../../theme';
+import { AccessoryTile } from './AccessoryTile';
+import { SkinTile } from './SkinTile';
+
+interface ItemGridProps {
+  items: readonly ItemListing[];
+  /** The grid scrolls to the top whenever it changes. */
+  query: string | null;
+  hasOwnedMarks?: boolean;
+  header: ReactNode;
+  empty: ReactNode;
+  onRefresh(): Promise<unknown>;
+}
+
+const COLUMN_COUNT = 3;
+
+const getItemKey = (item: ItemListing) => item.id;
+const getItemType = (item: ItemListing) => item.kind;
+
+export const ItemGrid = ({
+  items,
+  query,
+  hasOwnedMarks = false,
+  ...listProps
+}: ItemGridProps) => {
+  const listRef = useRef<FlashListRef<ItemListing>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [query]);
+
+  const renderItem = useCallback<ListRenderItem<ItemListing>>(
+    ({ item }) =>
+      item.kind === 'skin' ? (
+        <SkinTile skin={item} hasOwnedMark={hasOwnedMarks && item.isOwned} />
+      ) : (
+        <AccessoryTile accessory={item} />
+      ),
+    [hasOwnedMarks],
+  );
+
+  return (
+    <ScrollList
+      {...listProps}
+      ref={listRef}
+      data={items}
+      numColumns={COLUMN_COUNT}
+      onScrollBeginDrag={Keyboard.dismiss}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
+    />
+  );
+};
+
+export const ItemGridSkeleton = () => (
+  <SkeletonGrid
+    rowCount={5}
+    columnCount={COLUMN_COUNT}
+    height={116}
+    radius={radii.tile}
+    gap={spacing.sm}
+  />
+);

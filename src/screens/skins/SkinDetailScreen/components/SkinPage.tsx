@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Glow } from '../../../../components/Glow';
+import { ResourceNotice } from '../../../../components/ResourceNotice';
+import { ResourceView } from '../../../../components/ResourceView';
+import { ScrollContent } from '../../../../components/ScrollContent';
+import { useInventory } from '../../../../modules/inventory/hooks';
+import { useSkinDetail } from '../../../../modules/skins/hooks';
+import { listLockedIds } from '../../../../modules/skins/ownership';
+import {
+  pickLevel,
+  pickVariant,
+  resolvePick,
+} from '../../../../modules/skins/pick';
+import type { SkinListing } from '../../../../modules/skins/types';
+import { getRarityColors, spacing, useTheme } from '../../../../theme';
+import { EquipButton } from '../../../loadout/EquipButton';
+import { PushedScreen } from '../../../shared/PushedScreen';
+import { LevelPicker } from './LevelPicker';
+import { SkinActions } from './SkinActions';
+import { SkinArt } from './SkinArt';
+import { PickersSkeleton } from './SkinPageSkeleton';
+import { SkinSummary } from './SkinSummary';
+import { VariantPicker } from './VariantPicker';
+
+export const SkinPage = ({ skin }: { skin: SkinListing }) => {
+  const theme = useTheme();
+  const inventory = useInventory();
+  const detail = useSkinDetail(skin);
+  const [pick, setPick] = useState(pickVariant(skin, 0));
+  const picked = detail.data && resolvePick(detail.data, pick);
+  const lockedIds =
+    skin.isOwned && detail.data && inventory.data
+      ? listLockedIds(detail.data, inventory.data)
+      : [];
+
+  return (
+    <PushedScreen
+      background={
+        <Glow
+          color={getRarityColors(theme, skin.rarity).glow}
+          strength={0.34}
+          style={styles.glow}
+        />
+      }
+      actions={
+        picked?.level &&
+        picked.variant && (
+          <EquipButton
+            skinId={skin.id}
+            levelId={picked.level.id}
+            variantId={picked.variant.id}
+          />
+        )
+      }
+      footer={<SkinActions skin={skin} detail={detail.data} pick={pick} />}
+    >
+      <ResourceNotice resource={inventory} />
+      <ScrollContent gap={spacing.md} contentContainerStyle={styles.content}>
+        <SkinArt
+          imageUri={picked?.imageUrl ?? skin.imageUrl}
+          rarity={skin.rarity}
+        />
+        <SkinSummary skin={skin} lockedCount={lockedIds.length} />
+        <ResourceView resource={detail} skeleton={<PickersSkeleton />}>
+          {({ levels, variants }) => (
+            <>
+              {variants.length > 1 && (
+                <VariantPicker
+                  variants={variants}
+                  lockedIds={lockedIds}
+                  selectedIndex={pick.variantIndex}
+                  onSelect={index => setPick(pickVariant(skin, index))}
+                />
+              )}
+              {levels.length > 1 && (
+                <LevelPicker
+                  levels={levels}
+                  lockedIds={lockedIds}
+                  selectedIndex={pick.levelIndex}
+                  onSelect={index => setPick(pickLevel(pick, index))}
+                />
+              )}
+            </>
+          )}
+        </ResourceView>
+      </ScrollContent>
+    </PushedScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  glow: { top: -220, left: '-50%', right: '-50%', height: 900 },
+  content: { flexGrow: 1 },
+});

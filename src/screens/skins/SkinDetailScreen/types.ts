@@ -1,0 +1,5 @@
+export interface PickerProps {
+  lockedIds: readonly string[];
+  selectedIndex: number;
+  onSelect(index: number): void;
+}
