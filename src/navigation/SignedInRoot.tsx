@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useCallback } from 'react';
 import { OpenSignInContext } from '../components/OpenSignInContext';
+import { useLobbyPolling } from '../modules/lobby/hooks';
 import { useScope } from '../services/account/context';
 import { requestSignInPrompt } from '../store/signInPrompt.store';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -10,6 +11,7 @@ import { SignInPrompt } from './SignInPrompt';
 export const SignedInRoot = () => {
   const scope = useScope();
   const openSignIn = useCallback(() => requestSignInPrompt(scope), [scope]);
+  useLobbyPolling();
 
   return (
     <OpenSignInContext value={openSignIn}>

@@ -38,14 +38,16 @@ export const useLeaderboard = (region: Region, { name, tag }: PlayerSearch) => {
       error: query.isFetchNextPageError ? null : query.error,
       refetch: refetchFirstPage,
     }),
-    hasNextPage: query.hasNextPage,
-    isLoadingNextPage: query.isFetchingNextPage,
-    nextPageError: query.isFetchNextPageError ? query.error : null,
-    loadNextPage: () => query.fetchNextPage({ cancelRefetch: false }),
+    nextPage: {
+      exists: query.hasNextPage,
+      isLoading: query.isFetchingNextPage,
+      error: query.isFetchNextPageError ? query.error : null,
+      load: () => query.fetchNextPage({ cancelRefetch: false }),
+    },
   };
 };
 
-export type Leaderboard = ReturnType<typeof useLeaderboard>;
+export type NextPage = ReturnType<typeof useLeaderboard>['nextPage'];
 
 /** The thresholds of the player's own region. Nothing is fetched unless `enabled`. */
 export const useTierThresholds = (options: { enabled: boolean }) =>

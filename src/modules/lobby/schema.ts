@@ -69,7 +69,7 @@ export const agentSelectSchema = z
 export const inGameSchema = z
   .object({
     MatchID: idSchema,
-    State: z.string(),
+    State: z.enum(['IN_PROGRESS', 'POST_GAME', 'CLOSED']),
     MapID: optionalIdSchema,
     ProvisioningFlow: textSchema,
     MatchmakingData: z.object({ QueueID: textSchema }).nullish(),

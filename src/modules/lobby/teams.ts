@@ -1,15 +1,15 @@
 import { sumBy } from '../../utils/collections';
-import { isRankedTier } from '../rank/tiers';
-import type { LobbyPhase, NamedPlayer } from './types';
+import { isRankedTier, UNRANKED_TIER } from '../rank/tiers';
+import type { LobbyPhase, RosterPlayer } from './types';
 
 export interface Team {
   side: 'allies' | 'opponents' | 'everyone';
-  players: NamedPlayer[];
+  players: RosterPlayer[];
 }
 
 /** The player comes first. A free-for-all, or a match that they only watch, is one list. */
 export const groupTeams = (
-  players: readonly NamedPlayer[],
+  players: readonly RosterPlayer[],
   phase: LobbyPhase,
 ): Team[] => {
   const self = players.find(player => player.isSelf);
@@ -32,10 +32,10 @@ export const groupTeams = (
     : [allies, { side: 'opponents', players: opponents }];
 };
 
-/** Unranked players are left out. Null when nobody is ranked. */
+/** Unranked players are left out. */
 export const getAverageTier = (tiers: readonly number[]) => {
   const rankedTiers = tiers.filter(isRankedTier);
   return rankedTiers.length > 0
     ? Math.round(sumBy(rankedTiers, tier => tier) / rankedTiers.length)
-    : null;
+    : UNRANKED_TIER;
 };

@@ -20,6 +20,11 @@ export interface NamedPlayer extends LobbyPlayer {
   name: PlayerName | null;
 }
 
+export interface RosterPlayer extends NamedPlayer {
+  /** Null until the rank is loaded. */
+  tier: number | null;
+}
+
 export interface Lobby {
   phase: LobbyPhase;
   matchId: string;

@@ -1,0 +1,85 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../../components/Card';
+import { Text } from '../../../../components/Text';
+import { useFormatter } from '../../../../i18n/format';
+import type { LeaderboardEntry } from '../../../../modules/leaderboard/types';
+import { useTierName } from '../../../../modules/rank/hooks';
+import { useScope } from '../../../../services/account/context';
+import { createThemedStyles, radii, spacing } from '../../../../theme';
+import { OwnRowFill } from '../../../shared/OwnRowFill';
+import { PlayerNameLine } from '../../../shared/PlayerNameLine';
+import { RankBadge } from '../../../shared/RankBadge';
+
+const PODIUM_SIZE = 3;
+
+export const EntryRow = memo(({ entry }: { entry: LeaderboardEntry }) => {
+  const { position, player, tier, rr, winCount } = entry;
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const styles = useStyles();
+  const tierName = useTierName(tier);
+  const isSelf = player?.puuid === useScope().accountId;
+  const isOnPodium = position <= PODIUM_SIZE;
+
+  const name = player?.gameName ?? t('common.hidden');
+  const rating = t('rank.rr', { rr: formatNumber(rr) });
+  const details = [
+    player && `#${player.tag}`,
+    t('rank.leaderboard.wins', { count: winCount }),
+  ].filter(Boolean);
+  const label = [
+    position,
+    name,
+    isSelf && t('lobby.you'),
+    ...details,
+    tierName,
+    rating,
+  ];
+
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={label.filter(Boolean).join(', ')}
+      style={[styles.row, isSelf && styles.ownRow]}
+    >
+      {isSelf && <OwnRowFill />}
+      <Text
+        variant={isOnPodium ? 'h2' : 'label'}
+        color={isOnPodium ? 'gold' : 'text2'}
+        align="center"
+        isTabular
+        style={styles.position}
+      >
+        {formatNumber(position)}
+      </Text>
+      <RankBadge tier={tier} size={36} />
+      <View style={styles.text}>
+        <PlayerNameLine name={name} isSelf={isSelf} isHidden={!player} />
+        <Text variant="caption" color="text2">
+          {details.join(' · ')}
+        </Text>
+      </View>
+      <Text variant="label" isTabular>
+        {rating}
+      </Text>
+    </Card>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.sm,
+    borderRadius: radii.tile,
+  },
+  ownRow: { borderColor: colors.accent },
+  position: { minWidth: 32 },
+  text: { flex: 1 },
+}));
