@@ -2,11 +2,17 @@ import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
 import { useRemoteResource } from '../../hooks/useRemoteResource';
 import { useScope } from '../../services/account/context';
 import { useActiveAccount } from '../accounts/hooks';
-import { getLoadoutsOptions, getNamesOptions, getRankOptions } from './queries';
-import type { Lobby, NamedPlayer, RosterPlayer } from './types';
+import { getMatchQueryOptions } from '../matches/api';
+import { summarizeMatch } from '../matches/summary';
+import {
+  getLoadoutsOptions,
+  getNamesOptions,
+  getRankOptions,
+  getRecentMatchesOptions,
+} from './queries';
+import type { Lobby, LobbyPlayer, NamedPlayer, RosterPlayer } from './types';
 
-/** The players are available at once; their names fill in. */
-export const useNamedPlayers = (lobby: Lobby) => {
+export const usePlayerNames = (lobby: Lobby) => {
   const account = useActiveAccount();
   const names = useQuery({
     ...getNamesOptions(useScope(), lobby),
@@ -14,7 +20,7 @@ export const useNamedPlayers = (lobby: Lobby) => {
     placeholderData: keepPreviousData,
   });
 
-  const players = lobby.players.map((player): NamedPlayer => {
+  const addName = (player: LobbyPlayer): NamedPlayer => {
     const { puuid } = player;
     if (puuid === account?.id) {
       const name = { puuid, gameName: account.gameName, tag: account.tag };
@@ -23,14 +29,15 @@ export const useNamedPlayers = (lobby: Lobby) => {
     const name = names.data?.find(entry => entry.puuid === puuid) ?? null;
     const isHidden = player.isHidden || name?.gameName === '';
     return { ...player, isSelf: false, isHidden, name: isHidden ? null : name };
-  });
-  return { players, names };
+  };
+  return { names, addName };
 };
 
 /** `lookups` reports a failed name or rank request, and its reload repeats only those that failed. */
 export const useRoster = (lobby: Lobby) => {
   const scope = useScope();
-  const { players, names } = useNamedPlayers(lobby);
+  const { players } = lobby;
+  const { names, addName } = usePlayerNames(lobby);
   const ranks = useQueries({
     queries: players.map(({ puuid }) => getRankOptions(scope, lobby, puuid)),
   });
@@ -45,7 +52,7 @@ export const useRoster = (lobby: Lobby) => {
   return {
     lookups,
     players: players.map((player, index): RosterPlayer => ({
-      ...player,
+      ...addName(player),
       tier: ranks[index]?.data?.tier ?? null,
     })),
   };
@@ -61,5 +68,18 @@ export const usePlayerWeapons = (lobby: Lobby, puuid: string) =>
       ...getLoadoutsOptions(useScope(), lobby),
       select: loadouts =>
         loadouts.find(loadout => loadout.puuid === puuid)?.weapons ?? [],
+    }),
+  );
+
+export const useRecentMatches = (lobby: Lobby, player: NamedPlayer) =>
+  useRemoteResource(
+    useQuery(getRecentMatchesOptions(useScope(), lobby, player)),
+  );
+
+export const usePlayerMatch = (matchId: string, puuid: string) =>
+  useRemoteResource(
+    useQuery({
+      ...getMatchQueryOptions(useScope(), matchId),
+      select: match => summarizeMatch(match, puuid),
     }),
   );

@@ -1,6 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 import type { AccountScope } from '../../services/account/types';
 import { SECOND_MS } from '../../utils/time';
+import { invalidateMatches } from '../matches/api';
 import { contractsQuery } from '../pass/api';
 import { accountLevelQuery } from '../players/api';
 import { ownRankQuery } from '../rank/api';
@@ -14,6 +15,7 @@ import {
 const RESULTS_DELAY_MS = 15 * SECOND_MS;
 
 const invalidateMatchResults = (scope: AccountScope) => {
+  void invalidateMatches(scope);
   for (const { key } of [ownRankQuery, contractsQuery, accountLevelQuery]) {
     void scope.queryClient.invalidateQueries({ queryKey: key });
   }

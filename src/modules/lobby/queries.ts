@@ -2,12 +2,14 @@ import { queryOptions } from '@tanstack/react-query';
 import { STALE_TIMES } from '../../config/staleTimes';
 import type { AccountScope } from '../../services/account/types';
 import { SECOND_MS } from '../../utils/time';
+import { fetchMatchHistory } from '../matches/api';
 import { fetchPlayerNames } from '../players/api';
 import { fetchRank } from '../rank/api';
 import { fetchLobbyLoadouts, fetchLobbyState } from './api';
-import type { Lobby, LobbyState } from './types';
+import type { Lobby, LobbyPlayer, LobbyState } from './types';
 
 export const POLL_INTERVAL_MS = 10 * SECOND_MS;
+export const RECENT_MATCH_COUNT = 5;
 
 const MATCH_QUERY_PREFIX = 'lobbyMatch';
 
@@ -58,3 +60,16 @@ export const getLoadoutsOptions = (scope: AccountScope, lobby: Lobby) =>
   createMatchOptions(lobby, ['loadouts', lobby.phase], () =>
     fetchLobbyLoadouts(scope, lobby),
   );
+
+/** Sends no request for a hidden player. */
+export const getRecentMatchesOptions = (
+  scope: AccountScope,
+  lobby: Lobby,
+  { puuid, isHidden }: LobbyPlayer,
+) =>
+  createMatchOptions(lobby, ['recentMatches', puuid, isHidden], async () => {
+    const page = { startIndex: 0, endIndex: RECENT_MATCH_COUNT };
+    return isHidden
+      ? []
+      : (await fetchMatchHistory(scope, puuid, page)).entries;
+  });

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ResourceView } from '../../../components/ResourceView';
 import { Screen } from '../../../components/Screen';
-import { ScrollContent } from '../../../components/ScrollContent';
 import { SkeletonGrid } from '../../../components/SkeletonGrid';
 import { useLobby } from '../../../modules/lobby/hooks';
 import { PushedScreen } from '../../shared/PushedScreen';
@@ -24,11 +23,7 @@ export const LiveLobbyScreen = () => {
         resource={poll}
         skeleton={<SkeletonGrid rowCount={2} height={272} />}
       >
-        {() => (
-          <ScrollContent>
-            <NoLobbyCard />
-          </ScrollContent>
-        )}
+        {() => <NoLobbyCard />}
       </ResourceView>
     </PushedScreen>
   );

@@ -5,18 +5,20 @@ import { MapHeader } from '../../../../components/MapHeader';
 import { Tag } from '../../../../components/Tag';
 import { useCatalogueTable } from '../../../../modules/catalogue/hooks';
 import type { Lobby } from '../../../../modules/lobby/types';
+import { useQueueName } from '../../../../modules/matches/hooks';
+import { joinDetails } from '../../../matches/useMatchLabels';
 
 export const LobbyHeader = ({ lobby }: { lobby: Lobby }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const map = useCatalogueTable('maps').data?.findRow(lobby.mapId);
-  const queueName = lobby.queueId;
+  const getQueueName = useQueueName();
 
   return (
     <MapHeader
       imageUri={map?.splashUrl ?? null}
       title={t('lobby.title')}
-      subtitle={[map?.name, queueName].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(map?.name, getQueueName(lobby.queueId))}
       tag={
         <Tag
           variant="solid"

@@ -1,0 +1,20 @@
+import { RARITIES } from '../../config/rarities';
+import type { CatalogueTable, Skin } from '../catalogue/types';
+import type { EquippedWeapon } from './types';
+
+export interface EquippedSkin extends EquippedWeapon {
+  /** Undefined when the catalogue lacks it. */
+  skin: Skin | undefined;
+}
+
+const getRarityIndex = ({ skin }: EquippedSkin) =>
+  skin?.rarity ? RARITIES.indexOf(skin.rarity) : -1;
+
+/** Rarest first. */
+export const listEquippedSkins = (
+  weapons: readonly EquippedWeapon[],
+  skins: CatalogueTable<Skin>,
+): EquippedSkin[] =>
+  weapons
+    .map(weapon => ({ ...weapon, skin: skins.findRow(weapon.skinId) }))
+    .sort((first, second) => getRarityIndex(second) - getRarityIndex(first));

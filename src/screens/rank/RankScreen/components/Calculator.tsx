@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from '../../../../components/Divider';
+import { GradientText } from '../../../../components/GradientText';
+import { Text } from '../../../../components/Text';
+import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
+import {
+  countMatchesNeeded,
+  parseGain,
+  stepGain,
+} from '../../../../modules/rank/calculator';
+import { useTierName } from '../../../../modules/rank/hooks';
+import { spacing } from '../../../../theme';
+import { NO_VALUE } from '../../../matches/useMatchLabels';
+import { RankBadge } from '../../../shared/RankBadge';
+import { GainField } from './GainField';
+
+interface CalculatorProps {
+  goalTier: number;
+  missingRr: number;
+  /** The field shows it until the player types or steps. */
+  typicalGain: number;
+}
+
+export const Calculator = ({
+  goalTier,
+  missingRr,
+  typicalGain,
+}: CalculatorProps) => {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
+  const goalName = useTierName(goalTier);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const text = typedText ?? String(typicalGain);
+  const gain = parseGain(text);
+
+  return (
+    <>
+      <GainField
+        value={text}
+        isInvalid={gain === null}
+        onChangeText={setTypedText}
+        onStep={direction =>
+          setTypedText(String(stepGain(gain ?? typicalGain, direction)))
+        }
+      />
+      <Divider />
+      <View accessible role="status" aria-live="polite" style={styles.result}>
+        <View style={styles.text}>
+          <GradientText variant={isNarrow ? 'h1' : 'display'}>
+            {gain === null
+              ? NO_VALUE
+              : t('rank.calculator.matches', {
+                  count: countMatchesNeeded(missingRr, gain),
+                })}
+          </GradientText>
+          <Text variant="bodySmall" color="text2">
+            {t('rank.calculator.goal', { rank: goalName })}
+          </Text>
+        </View>
+        <RankBadge tier={goalTier} size={64} />
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  result: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});
