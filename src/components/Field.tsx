@@ -1,6 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
+import { FieldError } from './FieldError';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 
@@ -10,35 +11,23 @@ interface FieldProps extends Omit<InputProps, 'isInvalid' | 'style'> {
   trailing?: ReactNode;
 }
 
-export const Field = ({ label, error, trailing, ...props }: FieldProps) => {
-  useEffect(() => {
-    if (error) {
-      AccessibilityInfo.announceForAccessibility(error);
-    }
-  }, [error]);
-
-  return (
-    <View style={styles.field}>
-      <Text variant="label" color="text2">
-        {label}
-      </Text>
-      <View style={styles.row}>
-        <Input
-          {...props}
-          label={label}
-          isInvalid={Boolean(error)}
-          style={styles.input}
-        />
-        {trailing}
-      </View>
-      {Boolean(error) && (
-        <Text role="alert" variant="caption" color="loss">
-          {error}
-        </Text>
-      )}
+export const Field = ({ label, error, trailing, ...props }: FieldProps) => (
+  <View style={styles.field}>
+    <Text variant="label" color="text2">
+      {label}
+    </Text>
+    <View style={styles.row}>
+      <Input
+        {...props}
+        label={label}
+        isInvalid={Boolean(error)}
+        style={styles.input}
+      />
+      {trailing}
     </View>
-  );
-};
+    {error ? <FieldError message={error} /> : null}
+  </View>
+);
 
 const styles = StyleSheet.create({
   field: { gap: 6 },

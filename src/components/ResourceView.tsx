@@ -13,6 +13,8 @@ interface ResourceViewProps<Data> {
   empty?: ReactNode;
   /** By default, null and an empty array are empty. */
   isEmpty?(data: Data): boolean;
+  /** For a section of a screen that already shows the offline bar. */
+  hidesNotice?: boolean;
   children(data: Data): ReactNode;
 }
 
@@ -25,6 +27,7 @@ export const ResourceView = <Data,>({
   skeleton,
   empty,
   isEmpty = isNullOrEmptyArray,
+  hidesNotice,
   children,
 }: ResourceViewProps<Data>) => {
   const { data, failure, reload } = resource;
@@ -49,7 +52,7 @@ export const ResourceView = <Data,>({
   }
   return (
     <>
-      <ResourceNotice resource={resource} />
+      {!hidesNotice && <ResourceNotice resource={resource} />}
       {empty !== undefined && isEmpty(data) ? wrapState(empty) : children(data)}
     </>
   );
