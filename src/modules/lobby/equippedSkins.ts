@@ -1,4 +1,4 @@
-import { RARITIES } from '../../config/rarities';
+import { getRarityRank } from '../../config/rarities';
 import type { CatalogueTable, Skin } from '../catalogue/types';
 import type { EquippedWeapon } from './types';
 
@@ -7,8 +7,8 @@ export interface EquippedSkin extends EquippedWeapon {
   skin: Skin | undefined;
 }
 
-const getRarityIndex = ({ skin }: EquippedSkin) =>
-  skin?.rarity ? RARITIES.indexOf(skin.rarity) : -1;
+const getSkinRank = ({ skin }: EquippedSkin) =>
+  getRarityRank(skin?.rarity ?? null);
 
 /** Rarest first. */
 export const listEquippedSkins = (
@@ -17,4 +17,4 @@ export const listEquippedSkins = (
 ): EquippedSkin[] =>
   weapons
     .map(weapon => ({ ...weapon, skin: skins.findRow(weapon.skinId) }))
-    .sort((first, second) => getRarityIndex(second) - getRarityIndex(first));
+    .sort((first, second) => getSkinRank(second) - getSkinRank(first));

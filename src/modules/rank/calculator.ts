@@ -13,7 +13,7 @@ export const MAX_GAIN = 50;
 
 const DEFAULT_GAIN = 20;
 /** A smaller gain is taken to be the performance bonus of a draw. */
-const MIN_WIN_GAIN = 6;
+const MIN_WIN_GAIN = 5;
 
 const gainSchema = z
   .string()

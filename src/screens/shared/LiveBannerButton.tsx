@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { useCatalogueTable } from '../../modules/catalogue/hooks';
 import type { Lobby } from '../../modules/lobby/types';
 import { applyAlpha, createThemedStyles, radii, spacing } from '../../theme';
+import { joinDetails } from '../matches/useMatchLabels';
 
 export const LiveBannerButton = memo(
   ({ phase, mapId }: Pick<Lobby, 'phase' | 'mapId'>) => {
@@ -30,7 +31,7 @@ export const LiveBannerButton = memo(
         </View>
         <View style={styles.text}>
           <Text variant="label" color="onAccent">
-            {[t(`lobby.phases.${phase}`), mapName].filter(Boolean).join(' · ')}
+            {joinDetails(t(`lobby.phases.${phase}`), mapName)}
           </Text>
           <Text variant="caption" color="onAccent">
             {t('lobby.bannerHint')}

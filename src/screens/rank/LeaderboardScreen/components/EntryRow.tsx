@@ -8,6 +8,10 @@ import type { LeaderboardEntry } from '../../../../modules/leaderboard/types';
 import { useTierName } from '../../../../modules/rank/hooks';
 import { useScope } from '../../../../services/account/context';
 import { createThemedStyles, radii, spacing } from '../../../../theme';
+import {
+  joinAccessibleName,
+  joinDetails,
+} from '../../../matches/useMatchLabels';
 import { OwnRowFill } from '../../../shared/OwnRowFill';
 import { PlayerNameLine } from '../../../shared/PlayerNameLine';
 import { RankBadge } from '../../../shared/RankBadge';
@@ -25,24 +29,24 @@ export const EntryRow = memo(({ entry }: { entry: LeaderboardEntry }) => {
 
   const name = player?.gameName ?? t('common.hidden');
   const rating = t('rank.rr', { rr: formatNumber(rr) });
-  const details = [
+  const details = joinDetails(
     player && `#${player.tag}`,
     t('rank.leaderboard.wins', { count: winCount }),
-  ].filter(Boolean);
-  const label = [
-    position,
+  );
+  const label = joinAccessibleName(
+    formatNumber(position),
     name,
     isSelf && t('lobby.you'),
-    ...details,
+    details,
     tierName,
     rating,
-  ];
+  );
 
   return (
     <Card
       accessible
       role="group"
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={label}
       style={[styles.row, isSelf && styles.ownRow]}
     >
       {isSelf && <OwnRowFill />}
@@ -59,7 +63,7 @@ export const EntryRow = memo(({ entry }: { entry: LeaderboardEntry }) => {
       <View style={styles.text}>
         <PlayerNameLine name={name} isSelf={isSelf} isHidden={!player} />
         <Text variant="caption" color="text2">
-          {details.join(' · ')}
+          {details}
         </Text>
       </View>
       <Text variant="label" isTabular>
