@@ -15,6 +15,8 @@ import { useRarityName } from './useRarityName';
 
 interface CardBackProps extends CardFrameProps {
   hasLabel?: boolean;
+  /** Shrinks the emblem for a short card. */
+  isCompact?: boolean;
 }
 
 const SHEEN_COLORS = [0.06, 0.04, 0, 0].map(alpha =>
@@ -26,6 +28,7 @@ const SHEEN_LOCATIONS = [0, 0.32, 0.322, 1];
 export const CardBack = ({
   rarity,
   hasLabel = true,
+  isCompact,
   ...frameProps
 }: CardBackProps) => {
   const rarityName = useRarityName(rarity);
@@ -42,7 +45,9 @@ export const CardBack = ({
         locations={SHEEN_LOCATIONS}
       />
       <View style={styles.content}>
-        <CardEmblem rarity={rarity} />
+        <View style={isCompact && styles.compactEmblem}>
+          <CardEmblem rarity={rarity} />
+        </View>
         {hasLabel && (
           <Text variant="title" color="white" align="center">
             {rarityName}
@@ -61,4 +66,5 @@ const styles = StyleSheet.create({
     gap: 10,
     padding: spacing.xs,
   },
+  compactEmblem: { margin: -19, transform: [{ scale: 0.7 }] },
 });

@@ -14,6 +14,8 @@ interface CardFaceProps extends CardFrameProps {
   title?: string;
   /** A row below the title. */
   footer?: ReactNode;
+  /** Tightens the spacing and the title for a short card. */
+  isCompact?: boolean;
 }
 
 /** A revealed offer or an equipped weapon. The art takes the height that the text leaves. */
@@ -23,6 +25,7 @@ export const CardFace = ({
   header = <RarityTag rarity={rarity} variant="plain" />,
   title,
   footer,
+  isCompact,
   ...frameProps
 }: CardFaceProps) => {
   const theme = useTheme();
@@ -37,11 +40,16 @@ export const CardFace = ({
         ]}
         locations={[0, 0.75]}
       />
-      <View style={styles.content}>
+      <View style={[styles.content, isCompact && styles.compactContent]}>
         {header && <View style={[styles.row, styles.header]}>{header}</View>}
-        <ItemArt uri={imageUri} rarity={rarity} isTilted style={styles.art} />
+        <ItemArt
+          uri={imageUri}
+          rarity={rarity}
+          isTilted
+          style={[styles.art, isCompact && styles.compactArt]}
+        />
         {title !== undefined && (
-          <Text variant="label" numberOfLines={2}>
+          <Text variant={isCompact ? 'labelSmall' : 'label'} numberOfLines={2}>
             {title}
           </Text>
         )}
@@ -58,6 +66,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 13,
     paddingVertical: 11,
   },
+  compactContent: { gap: 0, paddingHorizontal: 11, paddingVertical: 7 },
   row: {
     minHeight: 22,
     flexDirection: 'row',
@@ -68,4 +77,5 @@ const styles = StyleSheet.create({
   header: { zIndex: 1 },
   footer: { flexWrap: 'wrap' },
   art: { flexGrow: 1, minHeight: 48, marginHorizontal: -6 },
+  compactArt: { minHeight: 32, marginTop: -spacing.xs },
 });
