@@ -53,6 +53,7 @@ const bundleSchema = descriptionSchema.extend({
   /** Its items cannot be bought separately. */
   isWholesaleOnly: z.boolean(),
   endsAt: z.number(),
+  /** The most expensive first. */
   items: z.array(itemSchema.extend({ discountPrice: z.number() })),
 });
 

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { STALE_TIMES } from '../../config/staleTimes';
 import { combineResources, toLocalResource } from '../../hooks/resources';
 import type { Resource } from '../../hooks/types';
@@ -56,6 +56,21 @@ export const useHistoryEntries = (
     [enabled, snapshots.data, shop.data, scope],
   );
   return { ...combineResources({ shop, snapshots }), data };
+};
+
+/** The recent entries, and all of them once `loadOlder` is called. */
+export const useHistory = () => {
+  const [isOlderRequested, setIsOlderRequested] = useState(false);
+  const recent = useHistoryEntries('recent');
+  const hasNoRecent = recent.data?.length === 0;
+  const needsAll = isOlderRequested || hasNoRecent;
+  const all = useHistoryEntries('all', { enabled: needsAll });
+  const placeholder = hasNoRecent ? undefined : recent.data;
+
+  return {
+    history: needsAll ? { ...all, data: all.data ?? placeholder } : recent,
+    loadOlder: () => setIsOlderRequested(true),
+  };
 };
 
 /** Keyed by first level id. It reads the whole history, and leaves out face-down offers. */

@@ -9,6 +9,12 @@ export interface HistoryEntry {
   faceDownIds: readonly string[];
 }
 
+export interface HistoryDay {
+  /** `YYYY-MM-DD` */
+  date: string;
+  entries: HistoryEntry[];
+}
+
 export interface SkinSighting {
   /** The number of snapshots that hold the skin. */
   count: number;

@@ -7,7 +7,12 @@ export type Description = z.infer<typeof descriptionSchema>;
 /** What is on sale, without the player's progress through it. */
 export type ShopContent = Pick<
   Shop,
-  'snapshot' | 'bundles' | 'accessories' | 'nightMarket' | 'isPartial'
+  | 'snapshot'
+  | 'bundles'
+  | 'accessories'
+  | 'nightMarket'
+  | 'isPartial'
+  | 'updatedAt'
 >;
 
 export type Snapshot = Shop['snapshot'];

@@ -61,6 +61,6 @@ export const bundleSchema = z
         cost: BasePrice,
         discountPrice: DiscountedPrice,
         currency,
-      })),
+      })).sort((first, second) => second.cost - first.cost),
     };
   });

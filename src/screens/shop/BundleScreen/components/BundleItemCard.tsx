@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../../components/Card';
+import { Text } from '../../../../components/Text';
+import { Touchable } from '../../../../components/Touchable';
+import { useIsOwned } from '../../../../modules/inventory/hooks';
+import type { BundleItem } from '../../../../modules/shop/types';
+import { useIsWishlisted } from '../../../../modules/wishlist/hooks';
+import { spacing } from '../../../../theme';
+import { ItemPicture } from '../../components/ItemPicture';
+import { OfferFace } from '../../components/OfferFace';
+import { OwnedTag } from '../../components/OwnedTag';
+import { SalePrice } from '../../components/SalePrice';
+import { MAX_CARD_HEIGHT } from '../../ShopScreen/useCardHeight';
+
+interface BundleItemCardProps {
+  item: BundleItem;
+  /** Not called for a skin, which opens its own screen. */
+  onPreview(item: BundleItem): void;
+}
+
+export const BundleItemCard = ({ item, onPreview }: BundleItemCardProps) => {
+  const { t } = useTranslation();
+  const isOwned = useIsOwned(item.itemId);
+  const isWishlisted = useIsWishlisted(item.catalogueId);
+
+  if (item.kind === 'skin') {
+    return (
+      <View style={styles.cell}>
+        <OfferFace
+          offer={{ ...item, skinLevelId: item.itemId }}
+          isOwned={isOwned}
+          isWishlisted={isWishlisted}
+        />
+      </View>
+    );
+  }
+  return (
+    <Touchable onPress={() => onPreview(item)} style={styles.cell}>
+      <Card style={styles.card}>
+        <View style={styles.row}>
+          <Text variant="labelSmall" color="text2">
+            {t(`shop.kinds.${item.kind}`)}
+          </Text>
+          {item.quantity > 1 && (
+            <Text variant="labelSmall" color="text2">
+              ×{item.quantity}
+            </Text>
+          )}
+        </View>
+        <ItemPicture item={item} style={styles.picture} />
+        <Text variant="label" numberOfLines={2}>
+          {item.name ?? t('common.unknownItem')}
+        </Text>
+        <View style={styles.row}>
+          <SalePrice
+            price={item.discountPrice}
+            basePrice={item.cost}
+            currency={item.currency}
+          />
+          {isOwned && <OwnedTag />}
+        </View>
+      </Card>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, minHeight: MAX_CARD_HEIGHT },
+  card: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 10,
+  },
+  row: {
+    minHeight: 22,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  picture: { flexGrow: 1, minHeight: 64 },
+});

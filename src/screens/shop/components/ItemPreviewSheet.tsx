@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Glow } from '../../../components/Glow';
+import { GradientText } from '../../../components/GradientText';
+import { ItemArt } from '../../../components/ItemArt';
+import { Price } from '../../../components/Price';
+import { Sheet } from '../../../components/Sheet';
+import { useCatalogueTable } from '../../../modules/catalogue/hooks';
+import { useIsOwned } from '../../../modules/inventory/hooks';
+import type { ShopItem } from '../../../modules/shop/types';
+import { spacing, useTheme } from '../../../theme';
+import { OwnedTag } from './OwnedTag';
+
+interface ItemPreviewSheetProps {
+  item: ShopItem;
+  onClose(): void;
+}
+
+const PlayerCardArt = ({ item }: { item: ShopItem }) => {
+  const card = useCatalogueTable('cards').data?.findRow(item.itemId);
+  return (
+    <ItemArt uri={card?.tallImageUrl ?? item.imageUrl} style={styles.cardArt} />
+  );
+};
+
+const PreviewArt = ({ item }: { item: ShopItem }) => {
+  const { accent } = useTheme();
+  if (item.kind === 'card') {
+    return <PlayerCardArt item={item} />;
+  }
+  if (item.kind === 'title' && item.name) {
+    return (
+      <View aria-hidden style={styles.titleArt}>
+        <Glow color={accent.glow} strength={0.3} />
+        <GradientText variant="h1" align="center">
+          {item.name}
+        </GradientText>
+      </View>
+    );
+  }
+  return <ItemArt uri={item.imageUrl} style={styles.art} />;
+};
+
+/** Open while it is mounted. */
+export const ItemPreviewSheet = ({ item, onClose }: ItemPreviewSheetProps) => {
+  const { t } = useTranslation();
+  const isOwned = useIsOwned(item.itemId);
+
+  return (
+    <Sheet
+      isOpen
+      title={item.name ?? t('common.unknownItem')}
+      subtitle={t(`shop.kinds.${item.kind}`)}
+      onClose={onClose}
+    >
+      <PreviewArt item={item} />
+      <View style={styles.footer}>
+        <Price amount={item.cost} currency={item.currency} variant="h3" />
+        {isOwned && <OwnedTag />}
+      </View>
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  art: { height: 200 },
+  cardArt: { height: 280 },
+  titleArt: { minHeight: 140, justifyContent: 'center' },
+  footer: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+});
