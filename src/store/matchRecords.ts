@@ -3,6 +3,13 @@ import { z } from 'zod';
 /** In the order in which they are shown. */
 export const MEDALS = ['mvp', 'teamMvp', 'ace', 'clutch', 'topFrag'] as const;
 
+export const ROUND_ENDINGS = [
+  'elimination',
+  'detonation',
+  'defusal',
+  'timeout',
+] as const;
+
 const playerStatsSchema = z.object({
   kills: z.number(),
   deaths: z.number(),
@@ -60,7 +67,7 @@ export const matchSchema = matchInfoSchema.extend({
   rounds: z.array(
     z.object({
       winnerId: z.string(),
-      ending: z.enum(['elimination', 'detonation', 'defusal', 'timeout']),
+      ending: z.enum(ROUND_ENDINGS),
     }),
   ),
   /** Excludes spectators. */

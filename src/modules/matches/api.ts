@@ -64,9 +64,6 @@ export const fetchRatingUpdates = (
       throw error;
     });
 
-/** Unranked and placement matches are listed with zeros in every field. */
-export const isRatedUpdate = (update: RatingUpdate) => update.tierAfter > 0;
-
 export const ratingUpdatesQuery = defineStoredQuery({
   key: ['ratingUpdates'],
   version: 1,

@@ -1,12 +1,18 @@
+import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import type { Resource } from '../../hooks/types';
 import { useStoredQuery } from '../../hooks/useStoredQuery';
+import { useScope } from '../../services/account/context';
+import { getArchiveStore, getSyncStore } from '../../store/matches.store';
 import { useCatalogueTable } from '../catalogue/hooks';
-import { isRatedUpdate, ratingUpdatesQuery } from './api';
-import type { RatingUpdate } from './types';
+import { HISTORY_QUERY_KEY, ratingUpdatesQuery } from './api';
+import { isRatedUpdate } from './rating';
+import type { MatchSummary, RatingUpdate } from './types';
+import { archiveMatchXp } from './xp';
 
-/** These have bundled names, for when the catalogue's queue table is unavailable. */
+/** In filter order. These have bundled names, for when the catalogue's queue table is unavailable. */
 const BUNDLED_QUEUE_IDS = [
   'competitive',
   'unrated',
@@ -46,4 +52,30 @@ export const useQueueName = () => {
     },
     [queues, t],
   );
+};
+
+/** The ids of the queues that the account has played. */
+export const usePlayedQueueIds = () => {
+  const scope = useScope();
+  const index = useStore(getArchiveStore(scope), state => state.index);
+  const syncState = useStore(getSyncStore(scope), state => state.value);
+  const playedIds = new Set([
+    ...Object.values(index ?? {}).flat(),
+    ...(syncState?.pendingMatches ?? []).map(match => match.queueId),
+  ]);
+  const bundledIds = BUNDLED_QUEUE_IDS.filter(id => playedIds.has(id));
+  return [...new Set([...bundledIds, ...[...playedIds].sort()])];
+};
+
+/** Requests the XP of a match unless `storedXp` is known, and returns whether it is loading. */
+export const useXpRequest = (
+  summary: MatchSummary,
+  storedXp: number | null | undefined,
+) => {
+  const scope = useScope();
+  return useQuery({
+    queryKey: [...HISTORY_QUERY_KEY, 'xp', summary.id],
+    queryFn: () => archiveMatchXp(scope, summary),
+    enabled: storedXp === undefined,
+  }).isLoading;
 };

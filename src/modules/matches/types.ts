@@ -52,3 +52,28 @@ export interface MatchSelection {
   queueId: string | null;
   count: number;
 }
+
+/** An archived match has a `summary`; a pending one has the fields of `PendingMatch`. */
+export interface MatchListEntry
+  extends
+    HistoryEntry,
+    Partial<Omit<PendingMatch, keyof HistoryEntry>>,
+    Omit<ArchiveEntry, 'match'> {
+  summary?: MatchSummary;
+}
+
+/** Each rate and mean is null when no match contributes to it. */
+export interface MatchStats {
+  matchCount: number;
+  outcomeCounts: Record<Outcome, number>;
+  winRate: number | null;
+  killDeathRatio: number;
+  meanCombatScore: number | null;
+  headshotRate: number | null;
+}
+
+export interface ScoreboardSection {
+  kind: 'own' | 'opposing' | 'blue' | 'red' | 'placings' | 'players';
+  /** Best first. `position` is set in the placings. */
+  rows: { player: MatchPlayer; position?: number }[];
+}

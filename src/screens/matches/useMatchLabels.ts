@@ -41,6 +41,10 @@ export const useMatchLabels = () => {
         value: formatScore(stats.performanceScore),
       }),
 
+    formatHeadshotRate: (rate: number | null) =>
+      rate !== null &&
+      t('matches.headshotValue', { value: formatPercent(rate) }),
+
     formatRatingChange: (earned: number) =>
       t('matches.rrValue', { value: formatSigned(earned) }),
 

@@ -1,3 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../components/IconButton';
+import { ResourceView } from '../../../components/ResourceView';
+import { Segmented } from '../../../components/Segmented';
+import { useMatchList } from '../../../modules/matches/useMatchList';
 import { TabScreen } from '../../shared/TabScreen';
+import { MatchesSkeleton } from '../MatchesSkeleton';
+import { ModeFilter } from '../ModeFilter';
+import { NoMatches } from '../NoMatches';
+import { RECENT_MATCH_COUNT } from '../OutcomeStrip';
+import { StatsHeader } from '../StatsHeader';
+import { MATCH_VIEWS, MatchList, type MatchView } from './components/MatchList';
 
-export const MatchesScreen = () => <TabScreen title="Matches" />;
+export const MatchesScreen = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [view, setView] = useState<MatchView>('history');
+  const { resource, queueId, selectQueue, isLoadingMore, loadMore } =
+    useMatchList();
+
+  return (
+    <TabScreen
+      title={t('common.tabs.matches')}
+      actions={
+        <IconButton
+          icon={ChartColumn}
+          label={t('matches.breakdown.open')}
+          onPress={() => navigation.navigate('MatchStats')}
+        />
+      }
+    >
+      <ResourceView
+        resource={resource}
+        skeleton={<MatchesSkeleton />}
+        empty={queueId === null ? <NoMatches /> : undefined}
+      >
+        {entries => (
+          <MatchList
+            entries={entries}
+            view={view}
+            hasSyncFailed={resource.failure !== null}
+            isLoadingMore={isLoadingMore}
+            onEndReached={loadMore}
+            onRefresh={resource.reload}
+          >
+            <StatsHeader
+              summaries={entries
+                .flatMap(entry => entry.summary ?? [])
+                .slice(0, RECENT_MATCH_COUNT)}
+              caption="lastMatches"
+            />
+            <Segmented
+              label={t('matches.views.label')}
+              options={MATCH_VIEWS.map(value => ({
+                value,
+                label: t(`matches.views.${value}`),
+              }))}
+              value={view}
+              onChange={setView}
+            />
+            <ModeFilter queueId={queueId} onChange={selectQueue} />
+          </MatchList>
+        )}
+      </ResourceView>
+    </TabScreen>
+  );
+};

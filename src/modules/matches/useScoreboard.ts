@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { toLocalResource } from '../../hooks/resources';
+import { useScope } from '../../services/account/context';
+import { getArchiveStore } from '../../store/matches.store';
+import { ignoreError } from '../../utils/promises';
+import { getMatchQueryOptions } from './api';
+import { getMonthKey } from './buckets';
+import { loadMatchNames } from './names';
+import type { Match } from './types';
+
+const useMatchRating = (match: Match | undefined) => {
+  const archive = getArchiveStore(useScope());
+
+  useEffect(() => {
+    if (match) {
+      archive.loadBucket(getMonthKey(match)).catch(ignoreError);
+    }
+  }, [archive, match]);
+
+  return useStore(
+    archive,
+    ({ bucketsByMonth }) =>
+      match && bucketsByMonth[getMonthKey(match)]?.ratingsByMatchId[match.id],
+  );
+};
+
+/** A match never changes, so it has no offline state. `match` gains its names once `names` has loaded. */
+export const useScoreboard = (matchId: string) => {
+  const scope = useScope();
+  const match = toLocalResource(useQuery(getMatchQueryOptions(scope, matchId)));
+  const names = toLocalResource(
+    useQuery({
+      queryKey: ['matchNames', matchId],
+      queryFn: () => loadMatchNames(scope, matchId),
+      enabled: match.data !== undefined,
+    }),
+  );
+  return { match, names, rating: useMatchRating(match.data) };
+};

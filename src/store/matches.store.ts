@@ -1,0 +1,116 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import type {
+  ArchiveState,
+  ListCursor,
+  MonthBucket,
+  MonthIndex,
+} from '../modules/matches/types';
+import type { AccountScope } from '../services/account/types';
+import { memoizeByOwner } from '../utils/memoizeByOwner';
+import { createRecordStore } from './createRecordStore';
+import {
+  getMonthRecord,
+  MONTH_KEY_PREFIX,
+  monthIndexRecord,
+  syncStateRecord,
+} from './matchRecords';
+
+export const INITIAL_CURSOR: ListCursor = { completeUntil: 0, openRange: null };
+
+const EMPTY_BUCKET: MonthBucket = {
+  summaries: [],
+  ratingsByMatchId: {},
+  xpByMatchId: {},
+};
+
+const listQueueIds = ({ summaries }: MonthBucket) => [
+  ...new Set(summaries.map(summary => summary.queueId)),
+];
+
+export const getSyncStore = memoizeByOwner(({ records }: AccountScope) =>
+  createRecordStore(records, syncStateRecord, {
+    refreshedAt: null,
+    historyCursor: INITIAL_CURSOR,
+    ratingCursor: INITIAL_CURSOR,
+    pendingMatches: [],
+  }),
+);
+
+/** Mirrors the month buckets that have been requested. Its state changes only after a successful write. */
+export const getArchiveStore = memoizeByOwner(({ records }: AccountScope) => {
+  const store = createStore<ArchiveState>(() => ({
+    index: undefined,
+    bucketsByMonth: {},
+  }));
+  const runExclusively = pLimit(1);
+
+  const setBucket = (month: string, bucket: MonthBucket) => {
+    store.setState(state => ({
+      bucketsByMonth: { ...state.bucketsByMonth, [month]: bucket },
+    }));
+    return bucket;
+  };
+
+  const setIndex = (index: MonthIndex) => {
+    store.setState({ index });
+    return index;
+  };
+
+  const readBucket = async (month: string) =>
+    store.getState().bucketsByMonth[month] ??
+    setBucket(
+      month,
+      (await records.read(getMonthRecord(month))) ?? EMPTY_BUCKET,
+    );
+
+  const rebuildIndex = async () => {
+    const index: MonthIndex = {};
+    for (const key of await records.listKeys(MONTH_KEY_PREFIX)) {
+      const month = key.slice(MONTH_KEY_PREFIX.length);
+      index[month] = listQueueIds(await readBucket(month));
+    }
+    await records.writeCache(monthIndexRecord, index);
+    return index;
+  };
+
+  const readIndex = async () =>
+    store.getState().index ??
+    setIndex((await records.read(monthIndexRecord)) ?? (await rebuildIndex()));
+
+  /** The index is written first, so an interruption never leaves a bucket unlisted. */
+  const writeBucket = async (month: string, bucket: MonthBucket) => {
+    const index = await readIndex();
+    const queueIds = listQueueIds(bucket);
+    if (queueIds.some(queueId => !index[month]?.includes(queueId))) {
+      const nextIndex = { ...index, [month]: queueIds };
+      await records.write(monthIndexRecord, nextIndex);
+      setIndex(nextIndex);
+    }
+    await records.write(getMonthRecord(month), bucket);
+    setBucket(month, bucket);
+  };
+
+  return {
+    getState: store.getState,
+    getInitialState: store.getInitialState,
+    subscribe: store.subscribe,
+
+    loadIndex: () => runExclusively(readIndex),
+
+    loadBucket: (month: string) => runExclusively(readBucket, month),
+
+    /** Nothing is written when `change` returns its argument. */
+    updateBucket: (
+      month: string,
+      change: (current: MonthBucket) => MonthBucket,
+    ) =>
+      runExclusively(async () => {
+        const current = await readBucket(month);
+        const next = change(current);
+        if (next !== current) {
+          await writeBucket(month, next);
+        }
+      }),
+  };
+});
