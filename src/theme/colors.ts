@@ -16,6 +16,7 @@ export const fixedColors = {
   heroEnd: '#150A38',
   cardBackEnd: '#140E26',
   logoBackCard: '#7742F0',
+  teamLogoBacking: '#332A4F',
 };
 
 const dark = {

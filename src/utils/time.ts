@@ -5,3 +5,6 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const waitForDelay = (delayMs: number) =>
   new Promise<void>(resolve => setTimeout(resolve, delayMs));
+
+export const getLocalDayStart = (timestamp: number) =>
+  new Date(timestamp).setHours(0, 0, 0, 0);

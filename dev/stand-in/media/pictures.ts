@@ -139,9 +139,11 @@ export const drawPicture = (segments: string[]) => {
     case 'sprays':
     case 'spraylevels':
     case 'flex':
-    case 'teams':
     case 'leagues':
       return drawSpray(id);
+    case 'teams':
+      // Many real logos are white on transparent, so one in each league is.
+      return field.endsWith('1') ? drawGlyph(id) : drawSpray(id);
     case 'playercards':
       return drawCard(id, field);
     case 'agents':

@@ -1,27 +1,30 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useInvalidateWhen } from '../../hooks/useInvalidateWhen';
 import { useStoredQuery } from '../../hooks/useStoredQuery';
+import { useScope } from '../../services/account/context';
+import { MINUTE_MS } from '../../utils/time';
 import { useLanguage } from '../settings/hooks';
 import { esportsScheduleQuery } from './api';
+import type { EsportsSchedule } from './types';
+
+const LIVE_POLL_INTERVAL_MS = 2 * MINUTE_MS;
 
 /** With `enabled: false` only the stored schedule is read. */
 export const useEsportsSchedule = ({ enabled = true } = {}) => {
-  const queryClient = useQueryClient();
   const language = useLanguage();
   const schedule = useStoredQuery(esportsScheduleQuery, { enabled });
-  const needsTranslation =
-    enabled &&
-    schedule.data !== undefined &&
-    schedule.data.language !== language;
-
-  useEffect(() => {
-    if (needsTranslation) {
-      void queryClient.invalidateQueries(
-        { queryKey: esportsScheduleQuery.key },
-        { cancelRefetch: false },
-      );
-    }
-  }, [needsTranslation, queryClient]);
+  const isInOtherLanguage =
+    schedule.data !== undefined && schedule.data.language !== language;
+  useInvalidateWhen(enabled && isInOtherLanguage, esportsScheduleQuery.key);
 
   return schedule;
+};
+
+/** Polls in the foreground while `schedule` has a live match. */
+export const useLiveScorePolling = (schedule: EsportsSchedule | undefined) => {
+  useQuery({
+    ...esportsScheduleQuery.getFetchOptions(useScope()),
+    enabled: schedule?.matches.some(match => match.state === 'live') ?? false,
+    refetchInterval: LIVE_POLL_INTERVAL_MS,
+  });
 };

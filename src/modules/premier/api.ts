@@ -1,11 +1,18 @@
+import { z } from 'zod';
 import { STALE_TIMES } from '../../config/staleTimes';
 import { defineStoredQuery } from '../../services/account/storedQuery';
 import type { AccountScope } from '../../services/account/types';
 import { endpoints } from '../../services/api/endpoints';
 import { isFailure } from '../../services/failure';
 import { ignoreError } from '../../utils/promises';
-import { storedTeamSchema } from './records';
-import { activeSeasonSchema, rosterSchema, teamIdSchema } from './schema';
+import { fetchPlayerNames } from '../players/api';
+import { storedTeamNameSchema, storedTeamSchema } from './records';
+import {
+  activeSeasonSchema,
+  rosterSchema,
+  teamIdSchema,
+  teamNameSchema,
+} from './schema';
 import type { PremierTeam } from './types';
 
 const ignoreNotFound = (error: unknown) => {
@@ -54,3 +61,27 @@ export const premierTeamQuery = defineStoredQuery({
   staleTime: STALE_TIMES.medium,
   fetchValue: fetchTeam,
 });
+
+export const getOpponentQuery = (teamId: string) =>
+  defineStoredQuery({
+    key: ['premier', 'opponent', teamId],
+    version: 1,
+    schema: storedTeamNameSchema,
+    staleTime: STALE_TIMES.never,
+    fetchValue: scope =>
+      scope.request(
+        endpoints.premier.team(scope.region, teamId),
+        teamNameSchema,
+      ),
+  });
+
+export const getMemberNamesQuery = (puuids: readonly string[]) =>
+  defineStoredQuery({
+    key: ['premier', 'memberNames', ...[...puuids].sort()],
+    version: 1,
+    schema: z.array(
+      z.object({ puuid: z.string(), gameName: z.string(), tag: z.string() }),
+    ),
+    staleTime: STALE_TIMES.long,
+    fetchValue: scope => fetchPlayerNames(scope, puuids),
+  });

@@ -69,8 +69,9 @@ const memberSchema = z
     isOwner: role.toUpperCase() === 'OWNER',
   }));
 
+/** `puuid` is required, so that a changed shape is not read as a player with no team. */
 export const teamIdSchema = z
-  .object({ rosterId: optionalIdSchema })
+  .object({ puuid: z.string(), rosterId: optionalIdSchema })
   .transform(body => body.rosterId);
 
 export const teamNameSchema = z.object({

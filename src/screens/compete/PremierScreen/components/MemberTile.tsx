@@ -1,0 +1,65 @@
+import Crown from 'lucide-react-native/icons/crown';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../../components/Card';
+import { Text } from '../../../../components/Text';
+import type { PlayerName } from '../../../../modules/players/types';
+import type { PremierMember } from '../../../../modules/premier/types';
+import { useScope } from '../../../../services/account/context';
+import {
+  createThemedStyles,
+  mixColors,
+  radii,
+  spacing,
+} from '../../../../theme';
+import { premierStyles } from '../styles';
+import { IconBadge } from './IconBadge';
+import { selectAccent } from './selectAccent';
+
+interface MemberTileProps {
+  member: PremierMember;
+  playerName: PlayerName | undefined;
+}
+
+export const MemberTile = ({ member, playerName }: MemberTileProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isSelf = useScope().accountId === member.puuid;
+  const name = playerName
+    ? playerName.gameName || t('common.hidden')
+    : t('compete.premier.player');
+  const details = [
+    isSelf ? t('compete.premier.you') : playerName?.tag && `#${playerName.tag}`,
+    member.isOwner && t('compete.premier.owner'),
+  ].filter(Boolean);
+
+  return (
+    <Card accessible style={[styles.tile, isSelf && styles.ownTile]}>
+      <IconBadge
+        icon={member.isOwner ? Crown : UserRound}
+        accent={selectAccent(member.puuid)}
+      />
+      <View style={premierStyles.fill}>
+        <Text variant="label">{name}</Text>
+        {details.length > 0 && (
+          <Text variant="caption" color="text2">
+            {details.join(' · ')}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+};
+
+const useStyles = createThemedStyles(({ accent, colors }) => ({
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.tile,
+  },
+  ownTile: { backgroundColor: mixColors(colors.surface, accent.from, 0.18) },
+}));
