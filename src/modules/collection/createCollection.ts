@@ -17,6 +17,7 @@ export const createCollection = (
 
   return {
     skins,
+    hasUnknownSkins: !inventory.skinLevelIds.every(sources.skins.findRow),
     estimatedValue: sumBy(skins, skin => skin.price?.amount ?? 0),
     rarityCounts: RARITIES.map(rarity => ({
       rarity,

@@ -1,5 +1,11 @@
 import { sortByName } from '../../utils/search';
-import type { CatalogueItem, CatalogueTable, Skin } from '../catalogue/types';
+import type {
+  CatalogueItem,
+  CatalogueTable,
+  PlayerCard,
+  Skin,
+} from '../catalogue/types';
+import { getOwnedIds } from '../inventory/ownership';
 import type { Inventory } from '../inventory/types';
 import type { AccessoryKind, AccessoryListing, CollectionKind } from './types';
 
@@ -18,21 +24,27 @@ export const listOwnedSkins = (
   inventory: Inventory,
   skins: CatalogueTable<Skin>,
 ) => {
-  const ownedSkins = new Set(inventory.skinLevelIds.map(skins.findRow));
+  const ownedIds = getOwnedIds(inventory);
   return skins.rows.filter(
-    skin => skin.origin === 'collectible' && ownedSkins.has(skin),
+    skin =>
+      skin.origin === 'collectible' &&
+      ownedIds.has(skin.levelIds[0] ?? skin.id),
   );
 };
 
 export const listOwnedAccessories = (
   inventory: Inventory,
   kind: AccessoryKind,
-  table: CatalogueTable<CatalogueItem>,
+  table: CatalogueTable<CatalogueItem & Partial<PlayerCard>>,
 ): AccessoryListing[] =>
   sortByName(
     getAccessoryIds(inventory)[kind].map(id => {
-      const { name = '', imageUrl = null } = table.findRow(id) ?? {};
-      return { kind, id, name, imageUrl };
+      const {
+        name = '',
+        imageUrl = null,
+        tallImageUrl,
+      } = table.findRow(id) ?? {};
+      return { kind, id, name, imageUrl, previewUrl: tallImageUrl ?? imageUrl };
     }),
   );
 

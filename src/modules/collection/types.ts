@@ -9,6 +9,7 @@ export type CollectionKind = 'skin' | AccessoryKind;
 /** `name` is empty for an item that the catalogue lacks. */
 export interface AccessoryListing extends CatalogueItem {
   kind: AccessoryKind;
+  previewUrl: string | null;
 }
 
 export interface CollectionSummary {
@@ -22,6 +23,8 @@ export type ItemListing = SkinListing | AccessoryListing;
 export interface Collection {
   /** In name order. */
   skins: SkinListing[];
+  /** The player owns skins that the catalogue lacks, which `skins` and the value leave out. */
+  hasUnknownSkins: boolean;
   estimatedValue: number;
   /** Lowest rarity first. */
   rarityCounts: { rarity: Rarity; count: number }[];

@@ -1,4 +1,5 @@
 import type { Skin } from '../catalogue/types';
+import { getOwnedIds } from '../inventory/ownership';
 import { getSkinPrice } from './prices';
 import type { ListingSources, SkinListing } from './types';
 
@@ -10,16 +11,23 @@ export const createListingMapper = ({
   seenPrices = {},
 }: ListingSources) => {
   const rewardLevelIds = new Set(rewardLevels.rows.map(level => level.id));
-  const ownedLevelIds = new Set(inventory?.skinLevelIds);
+  const ownedIds = inventory ? getOwnedIds(inventory) : new Set();
 
   return (skin: Skin): SkinListing => {
     const firstLevelId = skin.levelIds[0] ?? skin.id;
+    // Object spread is several times slower on Hermes, and this runs for every skin.
     return {
-      ...skin,
       kind: 'skin',
+      id: skin.id,
+      name: skin.name,
+      imageUrl: skin.imageUrl,
+      rarity: skin.rarity,
+      origin: skin.origin,
+      levelIds: skin.levelIds,
+      weaponId: skin.weaponId,
       weaponName: weapons.findRow(skin.weaponId)?.name ?? '',
       firstLevelId,
-      isOwned: skin.origin !== 'collectible' || ownedLevelIds.has(firstLevelId),
+      isOwned: skin.origin !== 'collectible' || ownedIds.has(firstLevelId),
       price: rewardLevelIds.has(firstLevelId)
         ? null
         : getSkinPrice(skin, seenPrices[firstLevelId]),

@@ -1,6 +1,15 @@
 import type { Skin, SkinDetail } from '../catalogue/types';
 import type { SkinPick } from './types';
 
+/** The highest level that is not in `lockedIds`, in the original colors. */
+export const getInitialPick = (
+  { levelIds }: Skin,
+  lockedIds: readonly string[],
+): SkinPick => ({
+  levelIndex: levelIds.filter(id => !lockedIds.includes(id)).length - 1,
+  variantIndex: 0,
+});
+
 /** The catalogue shows a variant at the top level only, so picking one selects that level. */
 export const pickVariant = (
   { levelIds }: Skin,

@@ -1,16 +1,38 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ItemArt } from '../../../components/ItemArt';
 import { ItemTile } from '../../../components/ItemTile';
+import { Sheet } from '../../../components/Sheet';
 import type { AccessoryListing } from '../../../modules/collection/types';
 
+/** A charm, a card or a spray, which opens onto its full picture and name. */
 export const AccessoryTile = memo(
   ({ accessory }: { accessory: AccessoryListing }) => {
     const { t } = useTranslation();
+    // Holds the id rather than a flag, so a recycled cell does not inherit the open sheet.
+    const [previewedId, setPreviewedId] = useState<string | null>(null);
+    const name = accessory.name || t('common.unknownItem');
+
     return (
-      <ItemTile
-        title={accessory.name || t('common.unknownItem')}
-        imageUri={accessory.imageUrl}
-      />
+      <>
+        <ItemTile
+          title={name}
+          imageUri={accessory.imageUrl}
+          onPress={() => setPreviewedId(accessory.id)}
+        />
+        <Sheet
+          isOpen={previewedId === accessory.id}
+          title={name}
+          onClose={() => setPreviewedId(null)}
+        >
+          <ItemArt uri={accessory.previewUrl} style={styles.preview} />
+        </Sheet>
+      </>
     );
   },
 );
+
+const styles = StyleSheet.create({
+  preview: { height: 280 },
+});

@@ -7,6 +7,7 @@ import type { ItemListing } from '../../../modules/collection/types';
 import { radii, spacing } from '../../../theme';
 import { AccessoryTile } from './AccessoryTile';
 import { SkinTile } from './SkinTile';
+import { TitleTile } from './TitleTile';
 
 interface ItemGridProps {
   items: readonly ItemListing[];
@@ -36,12 +37,21 @@ export const ItemGrid = ({
   }, [query]);
 
   const renderItem = useCallback<ListRenderItem<ItemListing>>(
-    ({ item }) =>
-      item.kind === 'skin' ? (
-        <SkinTile skin={item} hasOwnedMark={hasOwnedMarks && item.isOwned} />
-      ) : (
-        <AccessoryTile accessory={item} />
-      ),
+    ({ item }) => {
+      switch (item.kind) {
+        case 'skin':
+          return (
+            <SkinTile
+              skin={item}
+              hasOwnedMark={hasOwnedMarks && item.isOwned}
+            />
+          );
+        case 'title':
+          return <TitleTile name={item.name} />;
+        default:
+          return <AccessoryTile accessory={item} />;
+      }
+    },
     [hasOwnedMarks],
   );
 

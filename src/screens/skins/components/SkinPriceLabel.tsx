@@ -3,18 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { Price } from '../../../components/Price';
 import { Text } from '../../../components/Text';
 import type { SkinPrice } from '../../../modules/skins/types';
-import type { TextVariant } from '../../../theme';
 
 interface SkinPriceLabelProps {
   price: SkinPrice;
-  variant?: TextVariant;
+  isLarge?: boolean;
 }
 
-export const SkinPriceLabel = ({ price, variant }: SkinPriceLabelProps) => {
+export const SkinPriceLabel = ({ price, isLarge }: SkinPriceLabelProps) => {
   const { t } = useTranslation();
   return (
-    <View style={styles.label}>
-      <Price amount={price.amount} variant={variant} />
+    <View style={isLarge ? styles.column : styles.row}>
+      <Price amount={price.amount} variant={isLarge ? 'h3' : 'label'} />
       {price.isEstimate && (
         <Text variant="caption" color="text2">
           {t('skins.estimate')}
@@ -25,7 +24,8 @@ export const SkinPriceLabel = ({ price, variant }: SkinPriceLabelProps) => {
 };
 
 const styles = StyleSheet.create({
-  label: {
+  column: { alignItems: 'flex-end' },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -25,7 +25,7 @@ export const HERO_HEIGHT = 340;
 const RING_DIAMETERS = [190, 260, 340];
 // The scrim keeps the name legible on the portrait.
 const SCRIM_COLORS = [applyAlpha(fixedColors.heroEnd, 0), fixedColors.heroEnd];
-const SCRIM_LOCATIONS = [0.6, 0.92];
+const SCRIM_LOCATIONS = [0.55, 0.88];
 
 export const AgentHero = ({ agent }: { agent: Agent }) => {
   const { t } = useTranslation();
@@ -57,6 +57,7 @@ export const AgentHero = ({ agent }: { agent: Agent }) => {
           </Text>
           {isUnlocked !== undefined && (
             <Tag
+              variant="solid"
               icon={isUnlocked ? Check : Lock}
               color={isUnlocked ? 'win' : 'warning'}
               label={t(

@@ -32,6 +32,11 @@ export const CollectionValue = ({ collection }: { collection: Collection }) => {
       <Text variant="caption" color="text3" align="center">
         {t('collection.valueNote')}
       </Text>
+      {collection.hasUnknownSkins && (
+        <Text variant="caption" color="warning" align="center">
+          {t('collection.unknownSkinsNote')}
+        </Text>
+      )}
       {collection.skins.length > 0 && (
         <RarityBreakdown rarityCounts={collection.rarityCounts} />
       )}

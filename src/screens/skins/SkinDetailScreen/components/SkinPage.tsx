@@ -8,11 +8,12 @@ import { useInventory } from '../../../../modules/inventory/hooks';
 import { useSkinDetail } from '../../../../modules/skins/hooks';
 import { listLockedIds } from '../../../../modules/skins/ownership';
 import {
+  getInitialPick,
   pickLevel,
   pickVariant,
   resolvePick,
 } from '../../../../modules/skins/pick';
-import type { SkinListing } from '../../../../modules/skins/types';
+import type { SkinListing, SkinPick } from '../../../../modules/skins/types';
 import { getRarityColors, spacing, useTheme } from '../../../../theme';
 import { EquipButton } from '../../../loadout/EquipButton';
 import { PushedScreen } from '../../../shared/PushedScreen';
@@ -27,19 +28,20 @@ export const SkinPage = ({ skin }: { skin: SkinListing }) => {
   const theme = useTheme();
   const inventory = useInventory();
   const detail = useSkinDetail(skin);
-  const [pick, setPick] = useState(pickVariant(skin, 0));
-  const picked = detail.data && resolvePick(detail.data, pick);
   const lockedIds =
     skin.isOwned && detail.data && inventory.data
       ? listLockedIds(detail.data, inventory.data)
       : [];
+  const [chosenPick, setChosenPick] = useState<SkinPick>();
+  const pick = chosenPick ?? getInitialPick(skin, lockedIds);
+  const picked = detail.data && resolvePick(detail.data, pick);
 
   return (
     <PushedScreen
       background={
         <Glow
           color={getRarityColors(theme, skin.rarity).glow}
-          strength={0.34}
+          strength={theme.isDark ? 0.34 : 0.2}
           style={styles.glow}
         />
       }
@@ -70,7 +72,7 @@ export const SkinPage = ({ skin }: { skin: SkinListing }) => {
                   variants={variants}
                   lockedIds={lockedIds}
                   selectedIndex={pick.variantIndex}
-                  onSelect={index => setPick(pickVariant(skin, index))}
+                  onSelect={index => setChosenPick(pickVariant(skin, index))}
                 />
               )}
               {levels.length > 1 && (
@@ -78,7 +80,7 @@ export const SkinPage = ({ skin }: { skin: SkinListing }) => {
                   levels={levels}
                   lockedIds={lockedIds}
                   selectedIndex={pick.levelIndex}
-                  onSelect={index => setPick(pickLevel(pick, index))}
+                  onSelect={index => setChosenPick(pickLevel(pick, index))}
                 />
               )}
             </>

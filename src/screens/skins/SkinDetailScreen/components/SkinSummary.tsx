@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import { useSkinSightings } from '../../../../modules/history/hooks';
 import type { SkinListing } from '../../../../modules/skins/types';
 import { createThemedStyles, spacing } from '../../../../theme';
+import { OwnedTag } from '../../../shop/components/OwnedTag';
 import { SkinPriceLabel } from '../../components/SkinPriceLabel';
 import { useSightingText } from '../../useSightingText';
 
@@ -28,9 +28,7 @@ export const SkinSummary = ({ skin, lockedCount }: SkinSummaryProps) => {
     <View>
       <View style={styles.tags}>
         <RarityTag rarity={skin.rarity} />
-        {skin.isOwned && (
-          <Tag icon={Check} color="win" label={t('common.owned')} />
-        )}
+        {skin.isOwned && <OwnedTag />}
         {lockedCount > 0 && (
           <Tag
             icon={Lock}
@@ -48,7 +46,7 @@ export const SkinSummary = ({ skin, lockedCount }: SkinSummaryProps) => {
         >
           {skin.name}
         </Text>
-        {skin.price && <SkinPriceLabel price={skin.price} variant="h3" />}
+        {skin.price && <SkinPriceLabel price={skin.price} isLarge />}
       </View>
       <Text variant="bodySmall" color="text2" style={styles.sighting}>
         {sightingText}
@@ -66,12 +64,10 @@ const useStyles = createThemedStyles(({ typography }) => ({
   },
   heading: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.gutter,
+    gap: spacing.gutter,
   },
-  name: { flexShrink: 1 },
+  name: { flex: 1 },
   // Reserves the line while the history is being read.
   sighting: { minHeight: typography.bodySmall.lineHeight },
 }));

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CardFrame } from '../../../../components/CardFrame';
 import { ItemArt } from '../../../../components/ItemArt';
 import { RarityTag } from '../../../../components/RarityTag';
-import { Tag } from '../../../../components/Tag';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import type { SkinSighting } from '../../../../modules/history/types';
 import type { WishlistEntry } from '../../../../modules/wishlist/types';
 import { spacing } from '../../../../theme';
+import { OwnedTag } from '../../../shop/components/OwnedTag';
 import { SkinPriceLabel } from '../../components/SkinPriceLabel';
 import { useSightingText } from '../../useSightingText';
 import { RemoveButton } from './RemoveButton';
@@ -52,7 +51,7 @@ export const WishlistRow = memo(({ entry, sightings }: WishlistRowProps) => {
                 {name}
               </Text>
               {skin?.isOwned ? (
-                <Tag icon={Check} color="win" label={t('common.owned')} />
+                <OwnedTag />
               ) : (
                 skin?.price && <SkinPriceLabel price={skin.price} />
               )}
