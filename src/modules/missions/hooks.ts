@@ -14,7 +14,6 @@ const UNREADABLE_MISSIONS_FAILURE = new Failure(
   'Unexpected response at Missions',
 );
 
-/** Has a failure only without data: the pass above the missions reports stale `contracts`. */
 export const useWeeklyMissions = (
   contracts: Resource<Contracts>,
 ): Resource<WeeklyMissions> => {
@@ -42,5 +41,5 @@ export const useWeeklyMissions = (
     sources.data.missionTable,
     objectiveTable.data,
   );
-  return { ...sources, data: { missions, refillsAt }, failure: null };
+  return { ...sources, data: { missions, refillsAt } };
 };

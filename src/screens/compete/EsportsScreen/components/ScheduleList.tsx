@@ -11,7 +11,7 @@ import type {
   EsportsView,
 } from '../../../../modules/esports/types';
 import { getLocalDayStart } from '../../../../utils/time';
-import { DayHeader } from './DayHeader';
+import { DayHeader } from '../../../shared/DayHeader';
 import { MatchCard } from './MatchCard';
 import { NoMatches } from './NoMatches';
 

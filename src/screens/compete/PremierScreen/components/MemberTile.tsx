@@ -1,18 +1,14 @@
 import Crown from 'lucide-react-native/icons/crown';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../../components/Card';
 import { Text } from '../../../../components/Text';
 import type { PlayerName } from '../../../../modules/players/types';
 import type { PremierMember } from '../../../../modules/premier/types';
 import { useScope } from '../../../../services/account/context';
-import {
-  createThemedStyles,
-  mixColors,
-  radii,
-  spacing,
-} from '../../../../theme';
+import { radii, spacing } from '../../../../theme';
+import { OwnRowFill } from '../../../shared/OwnRowFill';
 import { premierStyles } from '../styles';
 import { IconBadge } from './IconBadge';
 import { selectAccent } from './selectAccent';
@@ -24,7 +20,6 @@ interface MemberTileProps {
 
 export const MemberTile = ({ member, playerName }: MemberTileProps) => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isSelf = useScope().accountId === member.puuid;
   const name = playerName
     ? playerName.gameName || t('common.hidden')
@@ -35,7 +30,8 @@ export const MemberTile = ({ member, playerName }: MemberTileProps) => {
   ].filter(Boolean);
 
   return (
-    <Card accessible style={[styles.tile, isSelf && styles.ownTile]}>
+    <Card accessible style={styles.tile}>
+      {isSelf && <OwnRowFill />}
       <IconBadge
         icon={member.isOwner ? Crown : UserRound}
         accent={selectAccent(member.puuid)}
@@ -52,7 +48,7 @@ export const MemberTile = ({ member, playerName }: MemberTileProps) => {
   );
 };
 
-const useStyles = createThemedStyles(({ accent, colors }) => ({
+const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -61,5 +57,4 @@ const useStyles = createThemedStyles(({ accent, colors }) => ({
     padding: spacing.sm,
     borderRadius: radii.tile,
   },
-  ownTile: { backgroundColor: mixColors(colors.surface, accent.from, 0.18) },
-}));
+});

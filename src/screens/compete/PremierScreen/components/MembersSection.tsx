@@ -26,9 +26,9 @@ export const MembersSection = ({ members }: { members: PremierMember[] }) => {
           )
         }
       />
-      <View style={styles.grid}>
+      <View role="list" style={styles.grid}>
         {members.map(member => (
-          <View key={member.puuid} style={styles.cell}>
+          <View key={member.puuid} role="listitem" style={styles.cell}>
             <MemberTile
               member={member}
               playerName={names?.find(({ puuid }) => puuid === member.puuid)}

@@ -1,46 +1,55 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ProgressRing } from '../../../../components/ProgressRing';
+import { Card } from '../../../../components/Card';
 import { Text } from '../../../../components/Text';
 import { useFormatter } from '../../../../i18n/format';
 import type { PremierSeason } from '../../../../modules/premier/types';
 import { spacing } from '../../../../theme';
+import { OutcomeStrip } from '../../../matches/OutcomeStrip';
 import { premierStyles } from '../styles';
 
 export const SeasonRecord = ({ season }: { season: PremierSeason }) => {
-  const { winCount, matchCount, points } = season;
+  const { winCount, matchCount, points, matches } = season;
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatter();
-  const winRate = winCount / Math.max(matchCount, 1);
+  const outcomes = matches.flatMap(match => match.outcome ?? []);
+  const figures = [
+    { label: t('compete.premier.points'), value: formatNumber(points) },
+    {
+      label: t('compete.premier.record'),
+      value: `${winCount}–${matchCount - winCount}`,
+    },
+    {
+      label: t('matches.stats.winRate'),
+      value: matchCount > 0 ? formatPercent(winCount / matchCount) : '–',
+    },
+  ];
 
   return (
-    <View style={styles.record}>
-      <ProgressRing label={t('matches.stats.winRate')} progress={winRate}>
-        <Text variant="h2">
-          {matchCount > 0 ? formatPercent(winRate) : '–'}
-        </Text>
-        <Text variant="caption" color="text2" align="center">
-          {t('matches.stats.winRate')}
-        </Text>
-      </ProgressRing>
-      <View accessible style={premierStyles.fill}>
-        <Text variant="h2">
-          {winCount}–{matchCount - winCount}
-        </Text>
-        <Text variant="caption" color="text2">
-          {t('compete.premier.record')}
-        </Text>
+    <Card style={premierStyles.section}>
+      <View style={styles.figures}>
+        {figures.map(({ label, value }) => (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label} ${value}`}
+            style={premierStyles.fill}
+          >
+            <Text variant="h2" align="center">
+              {value}
+            </Text>
+            <Text variant="caption" color="text2" align="center">
+              {label}
+            </Text>
+          </View>
+        ))}
       </View>
-      <View accessible style={premierStyles.fill}>
-        <Text variant="h2">{formatNumber(points)}</Text>
-        <Text variant="caption" color="text2">
-          {t('compete.premier.points')}
-        </Text>
-      </View>
-    </View>
+      {outcomes.length > 0 && <OutcomeStrip outcomes={outcomes} />}
+    </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  record: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  figures: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -33,6 +33,7 @@ export const MissionsSection = ({
       />
       <ResourceView
         resource={weeklyMissions}
+        hidesNotice
         skeleton={<Skeleton height={236} />}
         isEmpty={({ missions }) => missions.length === 0}
         empty={
