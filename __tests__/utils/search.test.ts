@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createSearch } from '../../src/utils/search';
+import { createSearch, sortByName } from '../../src/utils/search';
 
 const NAMES = [
   'Saqueador Fantasmá',
@@ -31,4 +31,14 @@ test('every text finds itself', () => {
       expect(createSearch([text], item => item)(text)).toEqual([text]);
     }),
   );
+});
+
+test('sortByName ignores case and accents', () => {
+  const items = ['Zorro', 'bruma', 'Ámbar'].map(name => ({ name }));
+
+  expect(sortByName(items).map(item => item.name)).toEqual([
+    'Ámbar',
+    'bruma',
+    'Zorro',
+  ]);
 });

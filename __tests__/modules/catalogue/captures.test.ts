@@ -1,11 +1,5 @@
-import { SOURCES_BY_TABLE } from '../../../src/modules/catalogue/api';
-import { describeWithCaptures, readCapture } from '../../support/captures';
-
-const parseTable = (name, fileName = SOURCES_BY_TABLE[name].path) =>
-  SOURCES_BY_TABLE[name].schema
-    .parse(readCapture(`catalogue/${fileName}.json`))
-    .filter(chunk => chunk.name === name)
-    .flatMap(chunk => chunk.rows);
+import { parseCapturedRows } from '../../support/capturedCatalogue';
+import { describeWithCaptures } from '../../support/captures';
 
 describeWithCaptures('the recorded catalogue', () => {
   test.each(
@@ -25,15 +19,15 @@ describeWithCaptures('the recorded catalogue', () => {
       passes: 29,
     }),
   )('table %s has %i rows', (name, rowCount) => {
-    expect(parseTable(name)).toHaveLength(rowCount);
+    expect(parseCapturedRows(name)).toHaveLength(rowCount);
   });
 
   describe.each(['weapons', 'weapons.zh-CN'])(
     'every skin, level and variant in %s',
     fileName => {
       const listEntries = () => [
-        ...parseTable('skins', fileName),
-        ...parseTable('skinDetails', fileName).flatMap(detail => [
+        ...parseCapturedRows('skins', fileName),
+        ...parseCapturedRows('skinDetails', fileName).flatMap(detail => [
           ...detail.levels,
           ...detail.variants,
         ]),
@@ -54,7 +48,7 @@ describeWithCaptures('the recorded catalogue', () => {
   );
 
   test('the unplayable duplicate agent is dropped', () => {
-    const names = parseTable('agents', 'agents.unfiltered.zh-TW').map(
+    const names = parseCapturedRows('agents', 'agents.unfiltered.zh-TW').map(
       agent => agent.name,
     );
 
@@ -62,7 +56,7 @@ describeWithCaptures('the recorded catalogue', () => {
   });
 
   test('ranks are on the current scale', () => {
-    expect(parseTable('ranks').find(rank => rank.id === '21').name).toBe(
+    expect(parseCapturedRows('ranks').find(rank => rank.id === '21').name).toBe(
       'Ascendant 1',
     );
   });

@@ -1,5 +1,6 @@
 import type { AccountScope } from '../../services/account/types';
 import { getWishlistStore } from '../../store/wishlist.store';
+import { groupBy } from '../../utils/collections';
 import type { WishlistItem } from './types';
 
 /** A skin that is already wishlisted keeps its item. */
@@ -8,10 +9,8 @@ export const addWishlistItems = (
   newItems: readonly WishlistItem[],
 ) =>
   getWishlistStore(scope).update(items => {
-    const itemsBySkinId = new Map(
-      [...newItems, ...items].map(item => [item.skinId, item]),
-    );
-    return [...itemsBySkinId.values()];
+    const itemsBySkinId = groupBy([...items, ...newItems], item => item.skinId);
+    return [...itemsBySkinId.values()].flatMap(group => group.slice(0, 1));
   });
 
 export const removeWishlistItem = (scope: AccountScope, skinId: string) =>
