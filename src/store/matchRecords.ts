@@ -16,6 +16,7 @@ const playerStatsSchema = z.object({
   assists: z.number(),
   score: z.number(),
   roundCount: z.number(),
+  /** Dealt to opponents. */
   damage: z.number(),
   hits: z.number(),
   headshots: z.number(),

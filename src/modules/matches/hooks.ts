@@ -67,15 +67,16 @@ export const usePlayedQueueIds = () => {
   return [...new Set([...bundledIds, ...[...playedIds].sort()])];
 };
 
-/** Requests the XP of a match unless `storedXp` is known, and returns whether it is loading. */
+/** Requests and archives the XP of a match, unless `storedXp` is known. */
 export const useXpRequest = (
   summary: MatchSummary,
   storedXp: number | null | undefined,
 ) => {
   const scope = useScope();
-  return useQuery({
+  const { isLoading, isError } = useQuery({
     queryKey: [...HISTORY_QUERY_KEY, 'xp', summary.id],
     queryFn: () => archiveMatchXp(scope, summary),
     enabled: storedXp === undefined,
-  }).isLoading;
+  });
+  return { isLoading, isError };
 };

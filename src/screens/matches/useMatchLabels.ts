@@ -48,19 +48,13 @@ export const useMatchLabels = () => {
     formatRatingChange: (earned: number) =>
       t('matches.rrValue', { value: formatSigned(earned) }),
 
-    /** In a free-for-all, a position below first is not presented as a defeat. */
-    describeResult: ({ outcome, points, placing }: MatchSummary) => {
-      const isPlaced = placing !== null && outcome === 'loss';
-      return {
-        title: t(
-          `matches.results.${isPlaced ? 'placed' : (outcome ?? 'none')}`,
-        ),
-        color: isPlaced || outcome === null ? ('draw' as const) : outcome,
-        score: placing
-          ? t('matches.placing', placing)
-          : points && `${points.own}–${points.opposing}`,
-      };
-    },
+    describeResult: ({ outcome, points, placing }: MatchSummary) => ({
+      title: t(`matches.results.${outcome ?? 'none'}`),
+      color: outcome ?? 'draw',
+      score: placing
+        ? t('matches.placing', placing)
+        : points && `${points.own}–${points.opposing}`,
+    }),
   };
 };
 

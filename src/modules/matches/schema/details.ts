@@ -46,6 +46,7 @@ const killSchema = z.object({
 });
 
 const damageSchema = z.object({
+  receiver: codeSchema,
   damage: z.number(),
   headshots: z.number(),
   bodyshots: z.number(),

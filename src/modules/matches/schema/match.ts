@@ -23,13 +23,16 @@ const toTeamId = ({ players }: MatchDetails, teamId: string) => {
 };
 
 const toPlayerStats = (
-  { subject, stats, scores }: PlayerDetails,
-  rounds: RoundDetails[],
+  { players, roundResults }: MatchDetails,
+  { subject, teamId, stats, scores }: PlayerDetails,
 ): PlayerStats | null => {
   if (!stats) {
     return null;
   }
-  const damageRows = rounds.flatMap(
+  const allyIds = players
+    .filter(player => player.teamId === teamId)
+    .map(ally => ally.subject);
+  const damageRows = roundResults.flatMap(
     round =>
       round.playerStats.find(row => row.subject === subject)?.damage ?? [],
   );
@@ -39,7 +42,9 @@ const toPlayerStats = (
     assists: stats.assists,
     score: stats.score,
     roundCount: stats.roundsPlayed,
-    damage: sumBy(damageRows, row => row.damage),
+    damage: sumBy(damageRows, row =>
+      allyIds.includes(row.receiver) ? 0 : row.damage,
+    ),
     hits: sumBy(
       damageRows,
       row => row.headshots + row.bodyshots + row.legshots,
@@ -77,7 +82,7 @@ const toPlayers = (details: MatchDetails, rounds: RoundDetails[]) => {
       agentId: player.characterId,
       tier: player.competitiveTier,
       level: player.accountLevel,
-      stats: toPlayerStats(player, details.roundResults),
+      stats: toPlayerStats(details, player),
       medals: MEDALS.filter(medal => isAwarded[medal]),
       aceRounds,
       clutchRounds,

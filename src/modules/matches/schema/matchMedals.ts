@@ -8,7 +8,7 @@ const findTopScorer = (players: PlayerDetails[]) => {
   return players.find(({ stats }) => stats?.score === topScore)?.subject;
 };
 
-/** As in the game, the match MVP is not also a team MVP. Players who tie on kills share top frag. */
+/** As in the game, the match MVP's team has no team MVP. Players who tie on kills share top frag. */
 export const getMatchMedals = (
   { matchMvp, players, teams }: MatchDetails,
   { subject, teamId, stats }: PlayerDetails,
@@ -17,15 +17,18 @@ export const getMatchMedals = (
   const teamMvp =
     teams.find(team => team.teamId === teamId)?.mvp ??
     findTopScorer(teamPlayers);
-  const isMvp = subject === (matchMvp ?? findTopScorer(players));
+  const mvp = matchMvp ?? findTopScorer(players);
+  const hasTeamMvp =
+    teamPlayers.length > 1 &&
+    teamPlayers.every(player => player.subject !== mvp);
   const topKillCount = Math.max(
     1,
     ...players.map(player => player.stats?.kills ?? 0),
   );
 
   return {
-    mvp: isMvp,
-    teamMvp: !isMvp && teamPlayers.length > 1 && subject === teamMvp,
+    mvp: subject === mvp,
+    teamMvp: hasTeamMvp && subject === teamMvp,
     topFrag: stats?.kills === topKillCount,
   };
 };

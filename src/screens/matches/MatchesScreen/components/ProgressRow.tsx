@@ -42,7 +42,7 @@ export const ProgressRow = memo(
     const mode = useQueueName()(summary.queueId);
     const tierName = useTierName(rating?.tierAfter ?? UNRANKED_TIER);
     const map = useCatalogueTable('maps').data?.findRow(summary.mapId);
-    const isXpLoading = useXpRequest(summary, xp);
+    const xpRequest = useXpRequest(summary, xp);
 
     const title = rating ? tierName : mode;
     const movement = rating && getTierMovement(rating);
@@ -56,6 +56,7 @@ export const ProgressRow = memo(
     const xpGain =
       typeof xp === 'number' &&
       t('matches.xpValue', { value: formatSigned(xp) });
+    const xpFailure = xpRequest.isError && t('matches.progress.xpNotLoaded');
 
     return (
       <MatchRowFrame
@@ -66,6 +67,7 @@ export const ProgressRow = memo(
           result,
           ratingChange,
           xpGain,
+          xpFailure,
         )}
         color={ratingColor}
         onPress={() => onPress(summary.id)}
@@ -105,7 +107,14 @@ export const ProgressRow = memo(
               {xpGain}
             </Text>
           )}
-          {!xpGain && isXpLoading && <Skeleton width={60} height={16} />}
+          {xpFailure && (
+            <Text variant="caption" color="text3">
+              {xpFailure}
+            </Text>
+          )}
+          {!xpGain && xpRequest.isLoading && (
+            <Skeleton width={60} height={16} />
+          )}
         </View>
       </MatchRowFrame>
     );

@@ -7,7 +7,10 @@ import { Tag } from '../../../../components/Tag';
 import { useFormatter } from '../../../../i18n/format';
 import { useCatalogueTable } from '../../../../modules/catalogue/hooks';
 import { useQueueName } from '../../../../modules/matches/hooks';
-import { summarizeMatch } from '../../../../modules/matches/summary';
+import {
+  findPlayer,
+  summarizeMatch,
+} from '../../../../modules/matches/summary';
 import type { Match, RatingChange } from '../../../../modules/matches/types';
 import { useScope } from '../../../../services/account/context';
 import {
@@ -21,6 +24,9 @@ interface ScoreboardHeaderProps {
   match: Match | undefined;
   rating: RatingChange | undefined;
 }
+
+const formatNeutralScore = ({ teams }: Match) =>
+  teams.length === 2 && teams.map(team => team.points).join('–');
 
 export const ScoreboardHeader = ({ match, rating }: ScoreboardHeaderProps) => {
   const { t } = useTranslation();
@@ -44,10 +50,15 @@ export const ScoreboardHeader = ({ match, rating }: ScoreboardHeaderProps) => {
   const { title, score } = labels.describeResult(
     summarizeMatch(match, accountId),
   );
+  const hasPlayed = findPlayer(match, accountId) !== undefined;
+  const headline = hasPlayed
+    ? [title, score]
+    : [t('matches.scoreboard.title'), formatNeutralScore(match)];
+
   return (
     <MapHeader
       imageUri={map?.splashUrl ?? null}
-      title={score ? `${title} ${score}` : title}
+      title={headline.filter(Boolean).join(' ')}
       subtitle={joinDetails(
         map?.name,
         getQueueName(match.queueId),
@@ -64,7 +75,7 @@ export const ScoreboardHeader = ({ match, rating }: ScoreboardHeaderProps) => {
           />
         )
       }
-      actions={<ShareButton match={match} rating={rating} />}
+      actions={hasPlayed && <ShareButton match={match} rating={rating} />}
       onBack={goBack}
     />
   );

@@ -5,7 +5,6 @@ import { GradientFill } from '../../../../components/GradientFill';
 import { GradientText } from '../../../../components/GradientText';
 import { Logo } from '../../../../components/Logo';
 import { Picture } from '../../../../components/Picture';
-import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import { APP_NAME } from '../../../../config/app';
 import {
   applyAlpha,
@@ -25,13 +24,15 @@ interface ShareCardProps {
   onPictureLoadEnd(url: string | null): void;
 }
 
-const SCRIM_OPACITIES = [0.6, 0.05, 0.7, 1];
+/** Fixed, so that every phone shares the same picture. */
+export const CARD_SIZE = { width: 360, height: 450 };
+
+const SCRIM_OPACITIES = [0.7, 0.05, 0.75, 1];
 const SCRIM_LOCATIONS = [0, 0.22, 0.44, 0.62];
 
 export const ShareCard = ({ content, onPictureLoadEnd }: ShareCardProps) => {
   const { accent, colors } = useTheme();
   const styles = useStyles();
-  const isNarrow = useIsNarrowScreen();
   const { summary, result } = content;
 
   return (
@@ -62,14 +63,16 @@ export const ShareCard = ({ content, onPictureLoadEnd }: ShareCardProps) => {
             {content.headline}
           </ShareCardText>
           {result.score && (
-            <GradientText style={summary.points && !isNarrow && styles.score}>
+            <GradientText style={summary.points && styles.score}>
               {result.score}
             </GradientText>
           )}
         </View>
         <View style={styles.medals}>
           {content.medals.map(medal => (
-            <MedalTag key={medal} medal={medal} />
+            <View key={medal} style={styles.medal}>
+              <MedalTag medal={medal} />
+            </View>
           ))}
         </View>
       </View>
@@ -100,7 +103,7 @@ export const ShareCard = ({ content, onPictureLoadEnd }: ShareCardProps) => {
 
 const useStyles = createThemedStyles(({ accent, colors }) => ({
   card: {
-    aspectRatio: 4 / 5,
+    ...CARD_SIZE,
     gap: spacing.gutter,
     padding: 18,
     backgroundColor: colors.bg,
@@ -114,6 +117,7 @@ const useStyles = createThemedStyles(({ accent, colors }) => ({
   fill: { flex: 1 },
   score: { fontSize: 60, lineHeight: 68 },
   medals: { alignItems: 'flex-end', gap: spacing.xs },
+  medal: { borderRadius: radii.pill, backgroundColor: colors.bg },
   team: { flexDirection: 'row', paddingLeft: spacing.sm },
   agent: {
     width: 34,

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { showToast } from '../../../../components/toast';
 import { usePendingTask } from '../../../../components/usePendingTask';
@@ -11,11 +11,13 @@ import {
   createThemedStyles,
   DarkThemeProvider,
   radii,
+  spacing,
 } from '../../../../theme';
 import { useShareCard } from '../useShareCard';
-import { ShareCard } from './ShareCard';
+import { CARD_SIZE, ShareCard } from './ShareCard';
 
 const FILE_NAME = 'buyphase-match.png';
+const MAX_SCALE = 1.15;
 
 export const SharePreview = (entry: ArchiveEntry) => {
   const { t } = useTranslation();
@@ -23,7 +25,7 @@ export const SharePreview = (entry: ArchiveEntry) => {
   const styles = useStyles();
   const cardRef = useRef<View>(null);
   const content = useShareCard(entry);
-  const [settledUrls, setSettledUrls] = useState<(string | null)[]>([null]);
+  const [settledUrls, setSettledUrls] = useState<(string | null)[]>([]);
   const [isSharing, shareCard] = usePendingTask(() =>
     sharing
       .shareViewAsPng(cardRef, FILE_NAME)
@@ -31,23 +33,32 @@ export const SharePreview = (entry: ArchiveEntry) => {
         showToast({ icon: Share, message: t('matches.share.failed') }),
       ),
   );
+  const availableWidth = useWindowDimensions().width - 2 * spacing.margin;
+  const scale = Math.min(availableWidth / CARD_SIZE.width, MAX_SCALE);
   const isReady =
     content.isCatalogueSettled &&
-    [content.mapUrl, ...content.agentUrls].every(url =>
-      settledUrls.includes(url),
+    [content.mapUrl, ...content.agentUrls].every(
+      url => url === null || settledUrls.includes(url),
     );
 
   return (
     <>
-      {/* The corners are rounded outside the captured view, so the PNG has no transparent pixels. */}
-      <View style={styles.frame}>
-        <View ref={cardRef} collapsable={false}>
-          <DarkThemeProvider>
-            <ShareCard
-              content={content}
-              onPictureLoadEnd={url => setSettledUrls(urls => [...urls, url])}
-            />
-          </DarkThemeProvider>
+      {/* Rounding and scaling are applied outside the captured view, so the PNG has neither. */}
+      <View
+        style={[
+          styles.frame,
+          { width: CARD_SIZE.width * scale, height: CARD_SIZE.height * scale },
+        ]}
+      >
+        <View style={{ transform: [{ scale }] }}>
+          <View ref={cardRef} role="figure" collapsable={false}>
+            <DarkThemeProvider>
+              <ShareCard
+                content={content}
+                onPictureLoadEnd={url => setSettledUrls(urls => [...urls, url])}
+              />
+            </DarkThemeProvider>
+          </View>
         </View>
       </View>
       <Button
@@ -63,8 +74,8 @@ export const SharePreview = (entry: ArchiveEntry) => {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
-    width: '100%',
-    maxWidth: 400,
+    alignItems: 'center',
+    justifyContent: 'center',
     alignSelf: 'center',
     borderRadius: radii.card,
     borderWidth: 1,
