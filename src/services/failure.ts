@@ -50,3 +50,11 @@ export const isFailure = (
 /** Any other error comes from code that met data it did not expect. */
 export const toFailure = (error: unknown): Failure =>
   error instanceof Failure ? error : new Failure('unreadable', String(error));
+
+/** A rejection handler for a request whose 404 response means "none". */
+export const ignoreNotFound = (error: unknown) => {
+  if (isFailure(error, 'notFound')) {
+    return null;
+  }
+  throw error;
+};

@@ -3,7 +3,7 @@ import { STALE_TIMES } from '../../config/staleTimes';
 import { defineStoredQuery } from '../../services/account/storedQuery';
 import type { AccountScope } from '../../services/account/types';
 import { endpoints } from '../../services/api/endpoints';
-import { isFailure } from '../../services/failure';
+import { ignoreNotFound } from '../../services/failure';
 import { ignoreError } from '../../utils/promises';
 import { fetchPlayerNames } from '../players/api';
 import { storedTeamNameSchema, storedTeamSchema } from './records';
@@ -14,13 +14,6 @@ import {
   teamNameSchema,
 } from './schema';
 import type { PremierTeam } from './types';
-
-const ignoreNotFound = (error: unknown) => {
-  if (isFailure(error, 'notFound')) {
-    return null;
-  }
-  throw error;
-};
 
 const fetchTeam = async (scope: AccountScope): Promise<PremierTeam | null> => {
   const { region, accountId } = scope;
