@@ -1,0 +1,75 @@
+import type { Rarity } from '../../config/rarities';
+import { groupBy } from '../../utils/collections';
+import type { CatalogueTable, Charm } from '../catalogue/types';
+import type { Inventory } from '../inventory/types';
+import { listFreeInstances } from './charms';
+import { getDefaultSelection } from './ownership';
+import type { DetailedSkin, Gun, GunChange, Loadout } from './types';
+
+/** A charm or a skin that a gun can take. */
+export interface GunOption {
+  id: string;
+  name: string;
+  imageUrl: string | null;
+  rarity?: Rarity | null;
+  /** For a charm, the number of its instances that are on no gun. */
+  freeCount?: number;
+  isEquipped: boolean;
+  change: GunChange;
+}
+
+/**
+ * The charm on `gun` and every charm with a free instance. A charm that the catalogue lacks
+ * cannot be offered, because only the catalogue has the `charmId` that a write needs.
+ */
+export const listCharmOptions = (
+  gun: Gun,
+  loadout: Loadout,
+  inventory: Inventory,
+  charms: CatalogueTable<Charm>,
+): GunOption[] => {
+  const instancesByCharm = groupBy(
+    [
+      ...(gun.charm ? [gun.charm] : []),
+      ...listFreeInstances(loadout, inventory.charms),
+    ],
+    instance => charms.findRow(instance.levelId),
+  );
+
+  return [...instancesByCharm].flatMap(([charm, instances]) => {
+    const [instance] = instances;
+    if (!charm || !instance) {
+      return [];
+    }
+    const isEquipped = instance === gun.charm;
+    return {
+      ...charm,
+      freeCount: isEquipped ? instances.length - 1 : instances.length,
+      isEquipped,
+      change: {
+        weaponId: gun.weaponId,
+        charm: { ...instance, charmId: charm.id },
+      },
+    };
+  });
+};
+
+/** The skin on `gun` and every other owned skin among `skins`. */
+export const listSkinOptions = (
+  gun: Gun,
+  inventory: Inventory,
+  skins: readonly DetailedSkin[],
+): GunOption[] =>
+  skins.flatMap(skin => {
+    const isEquipped = skin.id === gun.skin.skinId;
+    const selection = isEquipped
+      ? gun.skin
+      : getDefaultSelection(inventory, skin);
+    return selection
+      ? {
+          ...skin,
+          isEquipped,
+          change: { weaponId: gun.weaponId, skin: selection },
+        }
+      : [];
+  });

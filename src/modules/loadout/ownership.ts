@@ -1,0 +1,57 @@
+import type { Skin } from '../catalogue/types';
+import { getOwnedIds } from '../inventory/ownership';
+import type { Inventory } from '../inventory/types';
+import { BLANK_TITLE_ID, DEFAULT_CARD_ID } from './defaultItems';
+import type { DetailedSkin, EquippedSkin, Ownership } from './types';
+
+/** The equipped card counts as owned. The default card is last. */
+export const listOwnedCardIds = (inventory: Inventory, equippedId: string) => [
+  ...new Set([...inventory.cardIds, equippedId, DEFAULT_CARD_ID]),
+];
+
+/** The equipped title counts as owned. The blank title is first. */
+export const listOwnedTitleIds = (inventory: Inventory, equippedId: string) => [
+  ...new Set([BLANK_TITLE_ID, ...inventory.titleIds, equippedId]),
+];
+
+const isLevelOwned = (inventory: Inventory, skin: Skin, levelId: string) =>
+  skin.origin !== 'collectible' || getOwnedIds(inventory).has(levelId);
+
+export const listOwnedLevels = (inventory: Inventory, skin: DetailedSkin) =>
+  skin.levels.filter(level => isLevelOwned(inventory, skin, level.id));
+
+/** The first variant comes with the skin, and the inventory never lists it. */
+export const listOwnedVariants = (inventory: Inventory, skin: DetailedSkin) =>
+  skin.variants.filter(
+    (variant, index) => index === 0 || getOwnedIds(inventory).has(variant.id),
+  );
+
+/** The skin at its highest owned level and in its first variant; undefined when it is not owned. */
+export const getDefaultSelection = (
+  inventory: Inventory,
+  skin: DetailedSkin,
+): EquippedSkin | undefined => {
+  const level = listOwnedLevels(inventory, skin).pop();
+  const [variant] = skin.variants;
+  return (
+    level &&
+    variant && { skinId: skin.id, levelId: level.id, variantId: variant.id }
+  );
+};
+
+export const canEquipSkin = (
+  { inventory, skins }: Ownership,
+  weaponId: string,
+  { skinId, levelId, variantId }: EquippedSkin,
+) => {
+  const skin = skins.find(({ id }) => id === skinId);
+  if (!skin) {
+    // A skin that is newer than the catalogue comes from an earlier loadout, so its ids belong together.
+    return getOwnedIds(inventory).has(levelId);
+  }
+  return (
+    skin.weaponId === weaponId &&
+    listOwnedLevels(inventory, skin).some(({ id }) => id === levelId) &&
+    listOwnedVariants(inventory, skin).some(({ id }) => id === variantId)
+  );
+};

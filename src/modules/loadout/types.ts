@@ -1,0 +1,52 @@
+import type { z } from 'zod';
+import type { equipmentSchema } from '../../store/presets.store';
+import type { Skin, SkinDetail } from '../catalogue/types';
+import type { Inventory } from '../inventory/types';
+
+export type Equipment = z.infer<typeof equipmentSchema>;
+export type Gun = Equipment['guns'][number];
+export type EquippedSkin = Gun['skin'];
+export type EquippedCharm = NonNullable<Gun['charm']>;
+
+export interface Loadout extends Equipment {
+  version: number;
+  /** Charm instances on gun rows that could not be parsed. No other gun may take them. */
+  reservedInstanceIds: string[];
+}
+
+/** An absent key leaves that slot as it is; a null `charm` removes the charm. */
+export type GunChange = Pick<Gun, 'weaponId'> & Partial<Gun>;
+
+/** The slots to set. A single edit, an undo and a whole preset all have this shape. */
+export interface LoadoutChange {
+  guns?: GunChange[];
+  cardId?: string;
+  titleId?: string;
+}
+
+export interface LoadoutEdit {
+  change: LoadoutChange;
+  /** An undo cannot itself be undone. */
+  isUndo?: boolean;
+}
+
+export interface SkippedItem {
+  kind: 'skin' | 'charm' | 'card' | 'title';
+  id: string;
+  /** `inUse`: every instance of the charm is on another gun. */
+  reason: 'notOwned' | 'inUse';
+}
+
+export interface EditResult {
+  skippedItems: SkippedItem[];
+  /** Null when nothing had to be written. */
+  undoChange: LoadoutChange | null;
+}
+
+export type DetailedSkin = Skin & SkinDetail;
+
+export interface Ownership {
+  inventory: Inventory;
+  /** The catalogue's rows for the skins in a change. */
+  skins: readonly DetailedSkin[];
+}
