@@ -1,7 +1,12 @@
-import { useMutation, useMutationState } from '@tanstack/react-query';
+import {
+  useIsMutating,
+  useMutation,
+  useMutationState,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Resource } from '../../hooks/types';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoredQuery } from '../../hooks/useStoredQuery';
 import { useScope } from '../../services/account/context';
 import { getLoadoutUndoStore } from '../../store/loadoutUndo.store';
@@ -20,8 +25,11 @@ export const useEditLoadout = () => {
   });
 };
 
+export const useIsSaving = () =>
+  useIsMutating({ mutationKey: EDIT_MUTATION_KEY }) > 0;
+
 /** The changes that are queued or being written, oldest first. */
-export const usePendingChanges = () =>
+const usePendingChanges = () =>
   useMutationState({
     filters: { mutationKey: EDIT_MUTATION_KEY, status: 'pending' },
     select: ({ state }) => (state.variables as LoadoutEdit).change,
@@ -38,9 +46,12 @@ export const useLoadout = (): Resource<Loadout> => {
   return { ...resource, data };
 };
 
-/** Null during a write, and once the loadout has changed in the game. */
+/** Null while offline, during a write, and once the loadout has changed in the game. */
 export const useUndoChange = (loadout: Loadout) => {
   const undo = useStore(getLoadoutUndoStore(useScope()));
-  const isIdle = usePendingChanges().length === 0;
-  return isIdle && undo?.version === loadout.version ? undo.change : null;
+  const isOnline = useIsOnline();
+  const isSaving = useIsSaving();
+  return isOnline && !isSaving && undo?.version === loadout.version
+    ? undo.change
+    : null;
 };

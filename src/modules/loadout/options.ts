@@ -1,10 +1,11 @@
 import type { Rarity } from '../../config/rarities';
 import { groupBy } from '../../utils/collections';
+import { sortByName } from '../../utils/search';
 import type { CatalogueTable, Charm } from '../catalogue/types';
 import type { Inventory } from '../inventory/types';
 import { listFreeInstances } from './charms';
 import { getDefaultSelection } from './ownership';
-import type { DetailedSkin, Gun, GunChange, Loadout } from './types';
+import type { Gun, GunChange, Loadout, Ownership } from './types';
 
 /** A charm or a skin that a gun can take. */
 export interface GunOption {
@@ -36,7 +37,7 @@ export const listCharmOptions = (
     instance => charms.findRow(instance.levelId),
   );
 
-  return [...instancesByCharm].flatMap(([charm, instances]) => {
+  const options = [...instancesByCharm].flatMap(([charm, instances]) => {
     const [instance] = instances;
     if (!charm || !instance) {
       return [];
@@ -52,24 +53,21 @@ export const listCharmOptions = (
       },
     };
   });
+  return sortByName(options);
 };
 
-/** The skin on `gun` and every other owned skin among `skins`. */
+/** The skin on `gun` and every other owned skin. */
 export const listSkinOptions = (
   gun: Gun,
-  inventory: Inventory,
-  skins: readonly DetailedSkin[],
-): GunOption[] =>
-  skins.flatMap(skin => {
+  { inventory, skins }: Ownership,
+): GunOption[] => {
+  const options = skins.flatMap(skin => {
     const isEquipped = skin.id === gun.skin.skinId;
     const selection = isEquipped
       ? gun.skin
       : getDefaultSelection(inventory, skin);
-    return selection
-      ? {
-          ...skin,
-          isEquipped,
-          change: { weaponId: gun.weaponId, skin: selection },
-        }
-      : [];
+    const change = { weaponId: gun.weaponId, skin: selection };
+    return selection ? { ...skin, isEquipped, change } : [];
   });
+  return sortByName(options);
+};

@@ -2,17 +2,21 @@ import type { Skin } from '../catalogue/types';
 import { getOwnedIds } from '../inventory/ownership';
 import type { Inventory } from '../inventory/types';
 import { BLANK_TITLE_ID, DEFAULT_CARD_ID } from './defaultItems';
-import type { DetailedSkin, EquippedSkin, Ownership } from './types';
+import type {
+  DetailedSkin,
+  EquippedSkin,
+  IdentitySlot,
+  Ownership,
+} from './types';
 
-/** The equipped card counts as owned. The default card is last. */
-export const listOwnedCardIds = (inventory: Inventory, equippedId: string) => [
-  ...new Set([...inventory.cardIds, equippedId, DEFAULT_CARD_ID]),
-];
+const DEFAULT_IDS = { card: DEFAULT_CARD_ID, title: BLANK_TITLE_ID };
 
-/** The equipped title counts as owned. The blank title is first. */
-export const listOwnedTitleIds = (inventory: Inventory, equippedId: string) => [
-  ...new Set([BLANK_TITLE_ID, ...inventory.titleIds, equippedId]),
-];
+/** The equipped item counts as owned. */
+export const listOwnedIdentityIds = (
+  inventory: Inventory,
+  slot: IdentitySlot,
+  equippedId: string,
+) => [...new Set([...inventory[`${slot}Ids`], equippedId, DEFAULT_IDS[slot]])];
 
 const isLevelOwned = (inventory: Inventory, skin: Skin, levelId: string) =>
   skin.origin !== 'collectible' || getOwnedIds(inventory).has(levelId);

@@ -1,8 +1,14 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { findGun, mergeChange } from './changes';
 import { assignCharms } from './charms';
-import { canEquipSkin, listOwnedCardIds, listOwnedTitleIds } from './ownership';
-import type { Gun, Loadout, LoadoutChange, Ownership } from './types';
+import { canEquipSkin, listOwnedIdentityIds } from './ownership';
+import type {
+  Gun,
+  IdentitySlot,
+  Loadout,
+  LoadoutChange,
+  Ownership,
+} from './types';
 
 /** Applies the part of `change` that the account can equip, and lists each other item once. */
 export const resolveChange = (
@@ -29,10 +35,10 @@ export const resolveChange = (
     return gun;
   };
 
-  const resolveId = (kind: 'card' | 'title', ownedIds: string[]) => {
+  const resolveId = (kind: IdentitySlot) => {
     const equippedId = loadout[`${kind}Id`];
     const id = change[`${kind}Id`] ?? equippedId;
-    if (ownedIds.includes(id)) {
+    if (listOwnedIdentityIds(inventory, kind, equippedId).includes(id)) {
       return id;
     }
     skippedItems.push({ kind, id, reason: 'notOwned' });
@@ -42,8 +48,8 @@ export const resolveChange = (
   const target: Loadout = {
     ...loadout,
     guns: mergeChange(loadout, { guns }).guns.map(resolveSkin),
-    cardId: resolveId('card', listOwnedCardIds(inventory, loadout.cardId)),
-    titleId: resolveId('title', listOwnedTitleIds(inventory, loadout.titleId)),
+    cardId: resolveId('card'),
+    titleId: resolveId('title'),
   };
   const skippedItemsById = new Map(skippedItems.map(item => [item.id, item]));
 

@@ -1,10 +1,18 @@
 import type { z } from 'zod';
 import type { equipmentSchema } from '../../store/presets.store';
-import type { Skin, SkinDetail } from '../catalogue/types';
+import type {
+  CatalogueTable,
+  Charm,
+  Skin,
+  SkinDetail,
+  Weapon,
+} from '../catalogue/types';
 import type { Inventory } from '../inventory/types';
 
 export type Equipment = z.infer<typeof equipmentSchema>;
 export type Gun = Equipment['guns'][number];
+export type GunSlot = 'charm' | 'skin';
+export type IdentitySlot = 'card' | 'title';
 export type EquippedSkin = Gun['skin'];
 export type EquippedCharm = NonNullable<Gun['charm']>;
 
@@ -31,7 +39,7 @@ export interface LoadoutEdit {
 }
 
 export interface SkippedItem {
-  kind: 'skin' | 'charm' | 'card' | 'title';
+  kind: GunSlot | IdentitySlot;
   id: string;
   /** `inUse`: every instance of the charm is on another gun. */
   reason: 'notOwned' | 'inUse';
@@ -43,10 +51,16 @@ export interface EditResult {
   undoChange: LoadoutChange | null;
 }
 
+export interface GunTables {
+  weapons: CatalogueTable<Weapon>;
+  skins: CatalogueTable<Skin>;
+  charms: CatalogueTable<Charm>;
+}
+
 export type DetailedSkin = Skin & SkinDetail;
 
 export interface Ownership {
   inventory: Inventory;
-  /** The catalogue's rows for the skins in a change. */
+  /** The catalogue's rows for the skins that are being checked. */
   skins: readonly DetailedSkin[];
 }

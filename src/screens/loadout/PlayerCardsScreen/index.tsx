@@ -1,3 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { ResourceView } from '../../../components/ResourceView';
+import { Skeleton } from '../../../components/Skeleton';
+import { SkeletonGrid } from '../../../components/SkeletonGrid';
+import { combineResources } from '../../../hooks/resources';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { DEFAULT_CARD_ID } from '../../../modules/loadout/defaultItems';
+import { useLoadout } from '../../../modules/loadout/hooks';
+import { useOwnedIdentityItems } from '../../../modules/loadout/itemHooks';
 import { PushedScreen } from '../../shared/PushedScreen';
+import { BANNER_HEIGHT } from '../Banner';
+import { useLoadoutActions } from '../useLoadoutActions';
+import { CardPicker } from './components/CardPicker';
 
-export const PlayerCardsScreen = () => <PushedScreen title="PlayerCards" />;
+export const PlayerCardsScreen = () => {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { applyChange } = useLoadoutActions();
+  const loadout = useLoadout();
+  const equippedId = loadout.data?.cardId ?? DEFAULT_CARD_ID;
+  const cards = useOwnedIdentityItems('card', equippedId);
+  const resource = combineResources({ loadout, cards });
+  const [selectedId = equippedId, setSelectedId] = useState<string>();
+  const isEquipped = selectedId === equippedId;
+
+  return (
+    <PushedScreen
+      title={t('loadout.cards.title')}
+      footer={
+        resource.data && (
+          <Button
+            label={t(
+              isEquipped ? 'loadout.cards.current' : 'loadout.cards.set',
+            )}
+            isDisabled={isEquipped || !isOnline}
+            onPress={() =>
+              applyChange({ cardId: selectedId }, t('loadout.saved'))
+            }
+          />
+        )
+      }
+    >
+      <ResourceView
+        resource={resource}
+        skeleton={
+          <>
+            <Skeleton height={BANNER_HEIGHT} />
+            <Skeleton height={44} />
+            <SkeletonGrid rowCount={3} columnCount={3} height={160} />
+          </>
+        }
+      >
+        {data => (
+          <CardPicker
+            {...data}
+            selectedId={selectedId}
+            onSelect={setSelectedId}
+          />
+        )}
+      </ResourceView>
+    </PushedScreen>
+  );
+};

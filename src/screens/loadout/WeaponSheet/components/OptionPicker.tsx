@@ -1,0 +1,104 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollList } from '../../../../components/ScrollList';
+import { StateCard } from '../../../../components/StateCard';
+import { canHoldCharm } from '../../../../modules/loadout/charms';
+import {
+  type GunOption,
+  listCharmOptions,
+  listSkinOptions,
+} from '../../../../modules/loadout/options';
+import type {
+  Gun,
+  GunSlot,
+  GunTables,
+  Loadout,
+  Ownership,
+} from '../../../../modules/loadout/types';
+import { NoSearchResults } from '../../NoSearchResults';
+import { useLoadoutActions } from '../../useLoadoutActions';
+import { useNameSearch } from '../../useNameSearch';
+import { OptionTile } from './OptionTile';
+import { PickerToolbar } from './PickerToolbar';
+import { SkinUpgrades } from './SkinUpgrades';
+
+interface OptionPickerProps {
+  gun: Gun;
+  loadout: Loadout;
+  ownership: Ownership;
+  charms: GunTables['charms'];
+  slot: GunSlot;
+  /** Hidden during a search, which needs the space above the keyboard. */
+  preview: ReactNode;
+  onChangeSlot(slot: GunSlot): void;
+}
+
+const getOptionId = (option: GunOption) => option.id;
+
+export const OptionPicker = ({
+  gun,
+  loadout,
+  ownership,
+  charms,
+  slot,
+  preview,
+  onChangeSlot,
+}: OptionPickerProps) => {
+  const { t } = useTranslation();
+  const { applyChange } = useLoadoutActions();
+  const [query, setQuery] = useState<string | null>(null);
+  const options = useMemo(
+    () =>
+      slot === 'charm'
+        ? listCharmOptions(gun, loadout, ownership.inventory, charms)
+        : listSkinOptions(gun, ownership),
+    [slot, gun, loadout, ownership, charms],
+  );
+  const results = useNameSearch(options, query ?? '');
+  const renderOption = useCallback(
+    ({ item }: { item: GunOption }) => (
+      <OptionTile option={item} onChange={applyChange} />
+    ),
+    [applyChange],
+  );
+
+  return (
+    <ScrollList
+      data={results}
+      numColumns={3}
+      keyExtractor={getOptionId}
+      renderItem={renderOption}
+      header={
+        <>
+          {query === null && preview}
+          <PickerToolbar
+            slot={slot}
+            canChangeSlot={canHoldCharm(gun.weaponId)}
+            query={query}
+            onChangeSlot={onChangeSlot}
+            onChangeQuery={setQuery}
+          />
+          {slot === 'skin' && query === null && (
+            <SkinUpgrades
+              gun={gun}
+              ownership={ownership}
+              onChange={applyChange}
+            />
+          )}
+        </>
+      }
+      empty={
+        options.length > 0 ? (
+          <NoSearchResults />
+        ) : (
+          <StateCard
+            icon={Sparkles}
+            title={t(`loadout.picker.${slot}.emptyTitle`)}
+            message={t(`loadout.picker.${slot}.emptyMessage`)}
+          />
+        )
+      }
+    />
+  );
+};
