@@ -6,8 +6,9 @@ export const ChipRow = <Value extends string | number | null>({
   label,
   options,
   value,
+  isDisabled,
   onChange,
-}: SingleChoiceProps<Value>) => (
+}: SingleChoiceProps<Value> & { isDisabled?: boolean }) => (
   <Rail role="radiogroup" aria-label={label}>
     {options.map(option => (
       <Chip
@@ -16,6 +17,7 @@ export const ChipRow = <Value extends string | number | null>({
         aria-label={option.accessibilityLabel}
         icon={option.icon}
         isSelected={option.value === value}
+        isDisabled={isDisabled}
         onPress={() => onChange(option.value)}
       />
     ))}
