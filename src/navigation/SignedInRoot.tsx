@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useCallback } from 'react';
 import { OpenSignInContext } from '../components/OpenSignInContext';
 import { useLobbyPolling } from '../modules/lobby/hooks';
+import { AvatarSync } from '../screens/loadout/AvatarSync';
 import { useScope } from '../services/account/context';
 import { requestSignInPrompt } from '../store/signInPrompt.store';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -18,6 +19,7 @@ export const SignedInRoot = () => {
       <BottomSheetModalProvider>
         <SignedInNavigator />
         <SignInPrompt />
+        <AvatarSync />
       </BottomSheetModalProvider>
     </OpenSignInContext>
   );

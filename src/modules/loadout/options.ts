@@ -4,7 +4,7 @@ import { sortByName } from '../../utils/search';
 import type { CatalogueTable, Charm } from '../catalogue/types';
 import type { Inventory } from '../inventory/types';
 import { listFreeInstances } from './charms';
-import { getDefaultSelection } from './ownership';
+import { selectSkin } from './skinSelection';
 import type { Gun, GunChange, Loadout, Ownership } from './types';
 
 /** A charm or a skin that a gun can take. */
@@ -63,9 +63,7 @@ export const listSkinOptions = (
 ): GunOption[] => {
   const options = skins.flatMap(skin => {
     const isEquipped = skin.id === gun.skin.skinId;
-    const selection = isEquipped
-      ? gun.skin
-      : getDefaultSelection(inventory, skin);
+    const selection = isEquipped ? gun.skin : selectSkin(inventory, skin);
     const change = { weaponId: gun.weaponId, skin: selection };
     return selection ? { ...skin, isEquipped, change } : [];
   });

@@ -30,19 +30,6 @@ export const listOwnedVariants = (inventory: Inventory, skin: DetailedSkin) =>
     (variant, index) => index === 0 || getOwnedIds(inventory).has(variant.id),
   );
 
-/** The skin at its highest owned level and in its first variant; undefined when it is not owned. */
-export const getDefaultSelection = (
-  inventory: Inventory,
-  skin: DetailedSkin,
-): EquippedSkin | undefined => {
-  const level = listOwnedLevels(inventory, skin).pop();
-  const [variant] = skin.variants;
-  return (
-    level &&
-    variant && { skinId: skin.id, levelId: level.id, variantId: variant.id }
-  );
-};
-
 export const canEquipSkin = (
   { inventory, skins }: Ownership,
   weaponId: string,

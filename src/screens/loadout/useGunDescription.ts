@@ -10,7 +10,7 @@ export const useGunDescription = (gun: Gun, tables: GunTables) => {
   const skin = tables.skins.findRow(gun.skin.skinId);
   const charm = tables.charms.findRow(gun.charm?.levelId);
   const detail = details?.findRow(skin?.id);
-  // The first variant has no picture of its own per level, so the level's picture stands for it.
+  // In the first variant, the picture depends on the level.
   const pictureSource =
     detail?.variants.slice(1).find(({ id }) => id === gun.skin.variantId) ??
     detail?.levels.find(({ id }) => id === gun.skin.levelId) ??

@@ -9,12 +9,15 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { DEFAULT_CARD_ID } from '../../../modules/loadout/defaultItems';
 import { useLoadout } from '../../../modules/loadout/hooks';
 import { useOwnedIdentityItems } from '../../../modules/loadout/itemHooks';
+import type { ScreenProps } from '../../../navigation/types';
 import { PushedScreen } from '../../shared/PushedScreen';
 import { BANNER_HEIGHT } from '../Banner';
 import { useLoadoutActions } from '../useLoadoutActions';
 import { CardPicker } from './components/CardPicker';
 
-export const PlayerCardsScreen = () => {
+export const PlayerCardsScreen = ({
+  navigation,
+}: ScreenProps<'PlayerCards'>) => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { applyChange } = useLoadoutActions();
@@ -24,6 +27,11 @@ export const PlayerCardsScreen = () => {
   const resource = combineResources({ loadout, cards });
   const [selectedId = equippedId, setSelectedId] = useState<string>();
   const isEquipped = selectedId === equippedId;
+
+  const setBanner = () => {
+    void applyChange({ cardId: selectedId }, t('loadout.saved'));
+    navigation.goBack();
+  };
 
   return (
     <PushedScreen
@@ -35,9 +43,7 @@ export const PlayerCardsScreen = () => {
               isEquipped ? 'loadout.cards.current' : 'loadout.cards.set',
             )}
             isDisabled={isEquipped || !isOnline}
-            onPress={() =>
-              applyChange({ cardId: selectedId }, t('loadout.saved'))
-            }
+            onPress={setBanner}
           />
         )
       }

@@ -9,7 +9,7 @@ import { SkeletonGrid } from '../../../../components/SkeletonGrid';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { BLANK_TITLE_ID } from '../../../../modules/loadout/defaultItems';
 import { useOwnedIdentityItems } from '../../../../modules/loadout/itemHooks';
-import { NoSearchResults } from '../../NoSearchResults';
+import { NoMatches } from '../../../shared/itemGrid/NoMatches';
 import { useNameSearch } from '../../useNameSearch';
 
 interface TitlePickerProps {
@@ -57,7 +57,7 @@ export const TitlePicker = ({ equippedId, onSelect }: TitlePickerProps) => {
               onChangeText={setQuery}
             />
           }
-          empty={<NoSearchResults />}
+          empty={<NoMatches onReset={() => setQuery('')} />}
         />
       )}
     </ResourceView>

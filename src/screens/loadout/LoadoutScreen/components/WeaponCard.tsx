@@ -8,6 +8,7 @@ import { Touchable } from '../../../../components/Touchable';
 import { useRarityName } from '../../../../components/useRarityName';
 import { canHoldCharm } from '../../../../modules/loadout/charms';
 import type { Gun, GunTables } from '../../../../modules/loadout/types';
+import { removeWeaponName } from '../../../../modules/skins/names';
 import { useGunDescription } from '../../useGunDescription';
 import { styles } from '../styles';
 import { CharmSlot } from './CharmSlot';
@@ -57,7 +58,7 @@ export const WeaponCard = memo(({ gun, tables, onOpen }: WeaponCardProps) => {
                   numberOfLines={1}
                   style={styles.skinName}
                 >
-                  {skinName.replace(weaponName, '').trim() || skinName}
+                  {removeWeaponName(skinName, weaponName)}
                 </Text>
               </View>
             </View>

@@ -7,7 +7,7 @@ import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import type { CatalogueItem } from '../../../../modules/catalogue/types';
 import type { Loadout } from '../../../../modules/loadout/types';
 import { Banner } from '../../Banner';
-import { NoSearchResults } from '../../NoSearchResults';
+import { NoMatches } from '../../../shared/itemGrid/NoMatches';
 import { useNameSearch } from '../../useNameSearch';
 import { useStyles } from '../styles';
 import { CardTile } from './CardTile';
@@ -58,7 +58,7 @@ export const CardPicker = ({
             />
           </>
         }
-        empty={<NoSearchResults />}
+        empty={<NoMatches onReset={() => setQuery('')} />}
       />
     </>
   );

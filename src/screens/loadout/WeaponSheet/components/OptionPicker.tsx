@@ -16,7 +16,7 @@ import type {
   Loadout,
   Ownership,
 } from '../../../../modules/loadout/types';
-import { NoSearchResults } from '../../NoSearchResults';
+import { NoMatches } from '../../../shared/itemGrid/NoMatches';
 import { useLoadoutActions } from '../../useLoadoutActions';
 import { useNameSearch } from '../../useNameSearch';
 import { OptionTile } from './OptionTile';
@@ -90,7 +90,7 @@ export const OptionPicker = ({
       }
       empty={
         options.length > 0 ? (
-          <NoSearchResults />
+          <NoMatches onReset={() => setQuery(null)} />
         ) : (
           <StateCard
             icon={Sparkles}

@@ -6,12 +6,14 @@ import {
   listOwnedLevels,
   listOwnedVariants,
 } from '../../../../modules/loadout/ownership';
+import { selectSkin } from '../../../../modules/loadout/skinSelection';
 import type {
   EquippedSkin,
   Gun,
   LoadoutChange,
   Ownership,
 } from '../../../../modules/loadout/types';
+import { getVariantLabel } from '../../../../modules/skins/names';
 
 interface SkinUpgradesProps {
   gun: Gun;
@@ -34,20 +36,22 @@ export const SkinUpgrades = ({
 
   const levels = listOwnedLevels(inventory, skin).map(level => ({
     value: level.id,
-    label: t('loadout.level', { level: skin.levels.indexOf(level) + 1 }),
+    label: t('skins.levelNumber', { level: skin.levels.indexOf(level) + 1 }),
   }));
   const variants = listOwnedVariants(inventory, skin).map((variant, index) => ({
     value: variant.id,
-    label: index === 0 ? t('loadout.picker.baseVariant') : variant.name,
+    label: index === 0 ? t('skins.original') : getVariantLabel(variant.name),
   }));
   if (levels.length < 2 && variants.length < 2) {
     return null;
   }
 
-  const changeSkin = (ids: Partial<EquippedSkin>) =>
-    onChange({
-      guns: [{ weaponId: gun.weaponId, skin: { ...gun.skin, ...ids } }],
-    });
+  const selectUpgrade = (key: 'levelId' | 'variantId', id: string) => {
+    if (id !== gun.skin[key]) {
+      const selection = selectSkin(inventory, skin, { [key]: id });
+      onChange({ guns: [{ weaponId: gun.weaponId, skin: selection }] });
+    }
+  };
 
   return (
     <View>
@@ -57,7 +61,7 @@ export const SkinUpgrades = ({
           options={levels}
           value={gun.skin.levelId}
           isDisabled={!isOnline}
-          onChange={levelId => changeSkin({ levelId })}
+          onChange={id => selectUpgrade('levelId', id)}
         />
       )}
       {variants.length > 1 && (
@@ -66,7 +70,7 @@ export const SkinUpgrades = ({
           options={variants}
           value={gun.skin.variantId}
           isDisabled={!isOnline}
-          onChange={variantId => changeSkin({ variantId })}
+          onChange={id => selectUpgrade('variantId', id)}
         />
       )}
     </View>
