@@ -20,7 +20,7 @@ describeWithCaptures('with the recorded catalogue', () => {
 
   test.each([
     ['Reaver Vandal', { amount: 1775, isEstimate: true }],
-    // The catalogue rates this melee skin Exclusive, although its guns are Ultra.
+    // The catalogue rates every melee skin Exclusive.
     ['Elderflame Dagger', { amount: 4350, isEstimate: true }],
     ['Comet Odin', null],
     ['Final Chamber Classic', null],

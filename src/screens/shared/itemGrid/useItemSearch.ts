@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { createItemSearch } from '../../../modules/collection/search';
 import type { ItemListing } from '../../../modules/collection/types';
 
@@ -7,12 +7,11 @@ export const useItemSearch = (
   items: readonly ItemListing[],
   query: string | null,
 ) => {
-  // The field shows a typed character before the grid re-renders.
-  const deferredQuery = useDeferredValue(query);
-  const isSearching = deferredQuery !== null;
+  const isSearching = query !== null;
   const search = useMemo(
     () => (isSearching ? createItemSearch(items) : () => items),
     [items, isSearching],
   );
-  return useMemo(() => search(deferredQuery ?? ''), [search, deferredQuery]);
+  // No `useDeferredValue`: FlashList drops layouts while rendering, and throws if a cell reports its size before the commit.
+  return useMemo(() => search(query ?? ''), [search, query]);
 };
