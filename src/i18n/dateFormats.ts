@@ -1,11 +1,5 @@
 import type { TFunction } from 'i18next';
-import { DAY_MS } from '../utils/time';
-
-/** Days from 1970-01-01 to the local date; unaffected by 23- and 25-hour days. */
-const getLocalDayNumber = (timestamp: number) => {
-  const date = new Date(timestamp);
-  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
-};
+import { getLocalDayNumber } from '../utils/time';
 
 export const createDateFormats = (locale: string, t: TFunction) => {
   const createLazyFormat = (options: Intl.DateTimeFormatOptions) => {

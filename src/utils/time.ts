@@ -8,3 +8,9 @@ export const waitForDelay = (delayMs: number) =>
 
 export const getLocalDayStart = (timestamp: number) =>
   new Date(timestamp).setHours(0, 0, 0, 0);
+
+/** Days from 1970-01-01 to the local date; unaffected by 23- and 25-hour days. */
+export const getLocalDayNumber = (timestamp: number) => {
+  const date = new Date(timestamp);
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
+};

@@ -8,13 +8,14 @@ import { AccountsSection } from './components/AccountsSection';
 import { LanguageSection } from './components/LanguageSection';
 import { PrivacySection } from './components/PrivacySection';
 import { ThemeSection } from './components/ThemeSection';
+import { styles } from './styles';
 
 export const SettingsScreen = () => {
   const { t } = useTranslation();
 
   return (
     <PushedScreen title={t('settings.title')}>
-      <ScrollContent gap={spacing.md}>
+      <ScrollContent gap={spacing.md} contentContainerStyle={styles.content}>
         <AccountsSection />
         <ThemeSection />
         <AccentSection />

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
+  content: { paddingTop: spacing.gutter },
   section: { gap: 6 },
   fill: { flex: 1 },
   themes: { flexDirection: 'row', gap: spacing.sm },

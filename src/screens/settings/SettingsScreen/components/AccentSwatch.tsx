@@ -45,10 +45,10 @@ export const AccentSwatch = ({
 };
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, padding: 3 },
+  target: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, padding: 4 },
   ring: {
     position: 'absolute',
-    inset: -2,
+    inset: -1,
     borderRadius: radii.pill,
     borderWidth: 2,
     borderColor: colors.accent,
