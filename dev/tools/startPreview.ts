@@ -1,10 +1,24 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { startStandIn } from '../stand-in/startStandIn';
 
 const DEFAULT_PORT = 5173;
 
+const assertCapturesExist = () => {
+  const directory = process.env.BUYPHASE_CAPTURES;
+  if (!directory || !existsSync(path.join(directory, 'publisher'))) {
+    throw new Error(
+      `--replay needs BUYPHASE_CAPTURES to name a directory that contains publisher/ and catalogue/; it is ${directory ? `"${directory}"` : 'not set'}`,
+    );
+  }
+};
+
 const startPreview = async () => {
   const { values } = parseArgs({ options: { replay: { type: 'boolean' } } });
+  if (values.replay) {
+    assertCapturesExist();
+  }
   const standIn = await startStandIn({ replay: values.replay });
   process.env.VITE_STAND_IN_URL = standIn.url;
 

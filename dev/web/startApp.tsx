@@ -2,6 +2,11 @@ import type { Root } from 'react-dom/client';
 import { App } from '../../App';
 import { runBackgroundTask } from '../../src/app/runBackgroundTask';
 import { createStandInTransport } from '../stand-in/client/transport';
+import {
+  blockInAirplaneMode,
+  overrideOnlineStatus,
+  setAirplaneMode,
+} from './device/airplaneMode';
 import { createBrowserDevice } from './device/createBrowserDevice';
 import { openLink } from './device/links';
 import './matchNativeBehavior';
@@ -12,6 +17,7 @@ export interface PhoneSystem {
   closeApp(): void;
   openLink(link: string): void;
   runBackgroundTask(): Promise<void>;
+  setAirplaneMode(isOn: boolean): void;
 }
 
 declare global {
@@ -21,8 +27,9 @@ declare global {
 }
 
 export const startApp = (root: Root, standInUrl: string) => {
+  overrideOnlineStatus();
   const environment = {
-    transport: createStandInTransport(standInUrl),
+    transport: blockInAirplaneMode(createStandInTransport(standInUrl)),
     device: createBrowserDevice(standInUrl),
   };
 
@@ -31,6 +38,7 @@ export const startApp = (root: Root, standInUrl: string) => {
     closeApp: () => root.render(null),
     openLink,
     runBackgroundTask: () => runBackgroundTask(environment),
+    setAirplaneMode,
   };
   window.phoneSystem.openApp();
 };

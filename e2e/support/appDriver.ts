@@ -56,6 +56,12 @@ export const createAppDriver = (page: Page, appUrl: string) => {
       );
     },
 
+    /** Works from any tab. English only. */
+    openSettings: async () => {
+      await pressAccountSheetRow('Settings');
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+    },
+
     openTab: (name: (typeof TAB_NAMES)[number]) =>
       page
         .getByRole('tablist')

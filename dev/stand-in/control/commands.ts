@@ -3,6 +3,7 @@ import { createAccountCommands } from './accountCommands';
 import { createAuthCommands } from './authCommands';
 import { createMatchCommands } from './matchCommands';
 import { createNetworkCommands } from './networkCommands';
+import { createPanelCommands } from './panelCommands';
 import { createShopCommands } from './shopCommands';
 
 /** Each command takes at most one JSON argument, and becomes a method of `StandInControl`. */
@@ -21,6 +22,7 @@ export const createCommands = (state: StandInState) => ({
   ...createShopCommands(state),
   ...createAccountCommands(state),
   ...createMatchCommands(state),
+  ...createPanelCommands(state),
 });
 
 export type Commands = ReturnType<typeof createCommands>;

@@ -3,16 +3,19 @@ import type {
   Notifications,
 } from '../../../src/services/device/types';
 
-const STORAGE_KEY = 'notifications';
+export const NOTIFICATIONS_STORAGE_KEY = 'notifications';
 
 /** `firstAt` is set for a daily notification, and absent for one that was shown. */
 export type PostedNotification = LocalNotification & { firstAt?: number };
 
 export const readNotifications = (): PostedNotification[] =>
-  JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '[]');
+  JSON.parse(localStorage.getItem(NOTIFICATIONS_STORAGE_KEY) ?? '[]');
 
 const writeNotifications = async (notifications: PostedNotification[]) =>
-  localStorage.setItem(STORAGE_KEY, JSON.stringify(notifications));
+  localStorage.setItem(
+    NOTIFICATIONS_STORAGE_KEY,
+    JSON.stringify(notifications),
+  );
 
 const readOthers = (id: string) =>
   readNotifications().filter(notification => notification.id !== id);
