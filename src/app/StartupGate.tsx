@@ -7,6 +7,7 @@ import { STALE_TIMES } from '../config/staleTimes';
 import { useServices } from '../services/context';
 import { AppearanceProvider } from './AppearanceProvider';
 import { loadStoredState } from './loadStoredState';
+import { preloadShop } from './preloadShop';
 
 /** Renders nothing until the stored state is loaded, so that the first frame has the right theme. */
 export const StartupGate = ({ children }: PropsWithChildren) => {
@@ -14,7 +15,11 @@ export const StartupGate = ({ children }: PropsWithChildren) => {
   const { status, error, refetch } = useQuery(
     {
       queryKey: ['startup'],
-      queryFn: () => loadStoredState(services).then(() => null),
+      queryFn: async () => {
+        await loadStoredState(services);
+        await preloadShop(services);
+        return null;
+      },
       staleTime: STALE_TIMES.never,
     },
     services.queryClient,
