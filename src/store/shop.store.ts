@@ -20,15 +20,18 @@ const offerSchema = descriptionSchema.extend({
   cost: z.number().nullable(),
 });
 
+/** Bounded, because it becomes part of a storage key with a four-digit year. */
+const timestampSchema = z.number().min(0).max(Date.UTC(9999, 0));
+
 export const snapshotSchema = z.object({
   /** `nextResetAt` rounded to ten minutes. */
-  id: z.number(),
+  id: timestampSchema,
   /** The local Gregorian date of `fetchedAt`. */
   date: z.iso.date(),
   /** The server time of the first fetch. */
-  fetchedAt: z.number(),
+  fetchedAt: timestampSchema,
   /** Server time. */
-  nextResetAt: z.number(),
+  nextResetAt: timestampSchema,
   offers: z.array(offerSchema),
 });
 

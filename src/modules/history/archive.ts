@@ -31,8 +31,11 @@ const readBuckets = async ({ records }: AccountScope, keys: string[]) => {
   return buckets.flatMap(bucket => bucket ?? []);
 };
 
-const invalidateHistory = ({ queryClient }: AccountScope) => {
-  void queryClient.invalidateQueries({ queryKey: HISTORY_QUERY_KEY });
+const invalidateHistory = async ({ queryClient }: AccountScope) => {
+  const filters = { queryKey: HISTORY_QUERY_KEY };
+  // An invalidation alone would keep the result of a first read that is still in flight.
+  await queryClient.cancelQueries(filters);
+  void queryClient.invalidateQueries(filters);
 };
 
 /** Newest first. */
@@ -57,7 +60,7 @@ export const saveSnapshot = async (scope: AccountScope, snapshot: Snapshot) => {
       ...bucket.filter(other => other !== stored),
     ]);
   });
-  invalidateHistory(scope);
+  await invalidateHistory(scope);
 };
 
 /** Adds the snapshots whose id is not stored yet, and resolves to their count. */
@@ -81,7 +84,7 @@ export const mergeSnapshots = async (
     }
     await addMissingPrices(scope, snapshots);
   } finally {
-    invalidateHistory(scope);
+    await invalidateHistory(scope);
   }
   return addedCount;
 };

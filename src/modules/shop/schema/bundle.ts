@@ -6,6 +6,7 @@ import {
   costSchema,
   itemKindSchema,
   NO_DESCRIPTION,
+  remainingSecondsSchema,
 } from './fields';
 
 const bundleItemSchema = z.object({
@@ -29,7 +30,7 @@ export const bundleSchema = z
     TotalBaseCost: costSchema,
     TotalDiscountedCost: costSchema,
     TotalDiscountPercent: z.number().min(0).max(1).catch(0),
-    DurationRemainingInSeconds: z.number(),
+    DurationRemainingInSeconds: remainingSecondsSchema,
     WholesaleOnly: z.boolean().catch(false),
   })
   .transform(bundle => {

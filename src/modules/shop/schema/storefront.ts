@@ -5,7 +5,12 @@ import {
   idSchema,
 } from '../../../services/api/schema';
 import { bundleSchema } from './bundle';
-import { costSchema, itemKindSchema, NO_DESCRIPTION } from './fields';
+import {
+  costSchema,
+  itemKindSchema,
+  NO_DESCRIPTION,
+  remainingSecondsSchema,
+} from './fields';
 
 const rewardSchema = z.object({
   ItemTypeID: itemKindSchema,
@@ -28,7 +33,7 @@ const dailySchema = z
   .object({
     SingleItemOffers: createOptionalListSchema(idSchema),
     SingleItemStoreOffers: createOptionalListSchema(offerSchema),
-    SingleItemOffersRemainingDurationInSeconds: z.number(),
+    SingleItemOffersRemainingDurationInSeconds: remainingSecondsSchema,
   })
   .transform(panel => {
     const costsById = new Map(
@@ -53,7 +58,7 @@ const bundlesSchema = z
 const accessoriesSchema = z
   .object({
     AccessoryStoreOffers: createListSchema(z.object({ Offer: offerSchema })),
-    AccessoryStoreRemainingDurationInSeconds: z.number(),
+    AccessoryStoreRemainingDurationInSeconds: remainingSecondsSchema,
   })
   .transform(store => ({
     remainingSeconds: store.AccessoryStoreRemainingDurationInSeconds,
@@ -77,7 +82,7 @@ const nightMarketOfferSchema = z
 const nightMarketSchema = z
   .object({
     BonusStoreOffers: createListSchema(nightMarketOfferSchema),
-    BonusStoreRemainingDurationInSeconds: z.number(),
+    BonusStoreRemainingDurationInSeconds: remainingSecondsSchema,
   })
   .transform(store => ({
     remainingSeconds: store.BonusStoreRemainingDurationInSeconds,

@@ -1,13 +1,15 @@
 const STAGGER_MS = 110;
 
-/** Returns a function that gives each reveal its delay: none when alone, staggered in a burst. */
+/** Returns a function that gives each reveal its delay. Reveals in the same task are staggered. */
 export const createStagger = () => {
-  let nextStartAt = 0;
+  let revealCount = 0;
 
   return () => {
-    const now = Date.now();
-    const delayMs = Math.max(nextStartAt - now, 0);
-    nextStartAt = now + delayMs + STAGGER_MS;
+    const delayMs = revealCount * STAGGER_MS;
+    revealCount += 1;
+    setTimeout(() => {
+      revealCount = 0;
+    }, 0);
     return delayMs;
   };
 };

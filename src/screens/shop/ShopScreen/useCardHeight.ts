@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../../theme';
+import { OFFER_CARD_HEIGHT } from '../components/OfferFace';
 
-export const MAX_CARD_HEIGHT = 192;
 const MIN_CARD_HEIGHT = 118;
 const MIN_REGULAR_CARD_HEIGHT = 172;
 const BUTTON_HEIGHT = 54;
@@ -32,7 +32,10 @@ export const useCardHeight = () => {
   );
 
   return {
-    cardHeight: Math.min(Math.max(rowHeight, MIN_CARD_HEIGHT), MAX_CARD_HEIGHT),
+    cardHeight: Math.min(
+      Math.max(rowHeight, MIN_CARD_HEIGHT),
+      OFFER_CARD_HEIGHT,
+    ),
     measureViewport: ({ nativeEvent }: LayoutChangeEvent) =>
       setMeasuredHeight(nativeEvent.layout.height),
   };

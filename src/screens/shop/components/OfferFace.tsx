@@ -24,6 +24,8 @@ interface OfferFaceProps extends OfferHeaderProps {
   isCompact?: boolean;
 }
 
+export const OFFER_CARD_HEIGHT = 192;
+
 const OfferHeader = ({ offer, isWishlisted }: OfferHeaderProps) => {
   const { formatPercent } = useFormatter();
   const isNarrow = useIsNarrowScreen();

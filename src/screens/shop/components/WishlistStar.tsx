@@ -23,10 +23,9 @@ export const WishlistStar = ({ skinId, name, style }: WishlistStarProps) => {
     <IconButton
       variant="plain"
       icon={Star}
-      label={t(
-        isWishlisted ? 'shop.removeFromWishlist' : 'shop.addToWishlist',
-        { name },
-      )}
+      label={t(isWishlisted ? 'skins.wishlist.remove' : 'shop.addToWishlist', {
+        name,
+      })}
       color={isWishlisted ? 'accent' : 'text2'}
       isFilled={isWishlisted}
       onPress={() => toggleWishlisted(skinId).catch(showFailureToast)}

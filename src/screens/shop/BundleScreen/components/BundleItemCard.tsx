@@ -8,10 +8,9 @@ import type { BundleItem } from '../../../../modules/shop/types';
 import { useIsWishlisted } from '../../../../modules/wishlist/hooks';
 import { spacing } from '../../../../theme';
 import { ItemPicture } from '../../components/ItemPicture';
-import { OfferFace } from '../../components/OfferFace';
+import { OFFER_CARD_HEIGHT, OfferFace } from '../../components/OfferFace';
 import { OwnedTag } from '../../components/OwnedTag';
 import { SalePrice } from '../../components/SalePrice';
-import { MAX_CARD_HEIGHT } from '../../ShopScreen/useCardHeight';
 
 interface BundleItemCardProps {
   item: BundleItem;
@@ -66,7 +65,7 @@ export const BundleItemCard = ({ item, onPreview }: BundleItemCardProps) => {
 };
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minHeight: MAX_CARD_HEIGHT },
+  cell: { flexGrow: 1, minHeight: OFFER_CARD_HEIGHT },
   card: {
     flexGrow: 1,
     gap: spacing.xs,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ScrollList } from '../../../../components/ScrollList';
 import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
@@ -58,6 +59,7 @@ export const InsightsRanking = ({ entries, skins }: InsightsRankingProps) => {
           label={t('history.insights.showAll', { count: ranking.length })}
           icon={ChevronDown}
           onPress={() => setIsSheetOpen(true)}
+          style={styles.showAll}
         />
       )}
       <Sheet
@@ -79,3 +81,7 @@ export const InsightsRanking = ({ entries, skins }: InsightsRankingProps) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  showAll: { marginBottom: -spacing.sm },
+});

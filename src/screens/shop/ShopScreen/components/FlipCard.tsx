@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Glow } from '../../../../components/Glow';
@@ -25,6 +25,7 @@ export const FlipCard = ({
 }: FlipCardProps) => {
   const { hasFlipped, cardStyle, faceStyle, backStyle, bloomStyle } =
     useRevealAnimation(isFaceUp, reserveDelay);
+  const [wasMountedFaceDown] = useState(!isFaceUp);
 
   return (
     // Without a parent layer of its own, iOS draws half of a turning card behind its siblings.
@@ -46,9 +47,11 @@ export const FlipCard = ({
           </Animated.View>
         )}
       </Animated.View>
-      <Animated.View style={[styles.bloom, bloomStyle]}>
-        {isFaceUp && <Glow color={bloomColor} strength={0.6} />}
-      </Animated.View>
+      {isFaceUp && wasMountedFaceDown && (
+        <Animated.View style={[styles.bloom, bloomStyle]}>
+          <Glow color={bloomColor} strength={0.6} />
+        </Animated.View>
+      )}
     </View>
   );
 };

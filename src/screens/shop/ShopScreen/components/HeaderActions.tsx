@@ -15,7 +15,7 @@ export const HeaderActions = ({ nextResetAt }: { nextResetAt?: number }) => {
       {nextResetAt === undefined ? (
         <IconButton
           icon={Star}
-          label={t('shop.wishlist')}
+          label={t('skins.wishlist.title')}
           onPress={() => navigation.navigate('Wishlist')}
         />
       ) : (

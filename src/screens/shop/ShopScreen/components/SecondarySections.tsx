@@ -9,8 +9,8 @@ import { SectionHeader } from '../../../../components/SectionHeader';
 import { Touchable } from '../../../../components/Touchable';
 import type { ShopContent } from '../../../../modules/shop/types';
 import { BundleCard } from '../../components/BundleCard';
+import { OFFER_CARD_HEIGHT } from '../../components/OfferFace';
 import { TimeLeft } from '../../components/TimeLeft';
-import { MAX_CARD_HEIGHT } from '../useCardHeight';
 import { AccessoryRail } from './AccessoryRail';
 import { OfferGrid } from './OfferGrid';
 
@@ -51,13 +51,13 @@ export const SecondarySections = memo(({ shop }: { shop: ShopContent }) => {
             key={nightMarket.endsAt}
             section="nightMarket"
             offers={nightMarket.offers}
-            cardHeight={MAX_CARD_HEIGHT}
+            cardHeight={OFFER_CARD_HEIGHT}
           />
         </>
       )}
       <MenuRow
         icon={Search}
-        label={t('shop.allSkins')}
+        label={t('skins.allSkins')}
         onPress={() => navigation.navigate('AllSkins')}
       />
     </>
