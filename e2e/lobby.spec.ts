@@ -77,7 +77,7 @@ test('the next match gets fresh ranks', async ({ app, page, standIn }) => {
 
   await standIn.finishMatch({ username });
   await pollUntil(page, options =>
-    expect(page.getByText('This match is over')).toBeVisible(options),
+    expect(page.getByText('You’re not in a match')).toBeVisible(options),
   );
   await standIn.configureAccount({ username, tier: 3 });
   await standIn.setLobbyPhase({ username, phase: 'agentSelect' });

@@ -60,10 +60,11 @@ describeWithCaptures('lobby captures', () => {
     ).toEqual(expected);
   });
 
-  test('reads the skin and the charm from their sockets', () => {
+  test('reads the skin, the variant and the charm from their sockets', () => {
     expect(decodeCapture('loadouts', 'pregame-2022-05')[0].weapons[0]).toEqual({
       weaponId: '1baa85b4-4c70-1284-64bb-6481dfc3bb4e',
       skinId: '1c63b43b-43c4-04e4-01c9-7aa1bffa5ac1',
+      variantId: '947a28b6-4e0f-61fb-e795-bc9a5e7b7129',
       charmId: 'ac72bb9a-4368-8502-5dac-698d72021c81',
     });
   });

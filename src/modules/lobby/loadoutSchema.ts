@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ITEM_TYPE_IDS } from '../../config/itemTypes';
 import {
   createListSchema,
   idSchema,
@@ -25,6 +26,7 @@ const loadoutSchema = z
     weapons: Object.entries(Items ?? {}).map(([weaponId, { Sockets }]) => ({
       weaponId,
       skinId: Sockets?.[SKIN_SOCKET_ID]?.Item.ID ?? null,
+      variantId: Sockets?.[ITEM_TYPE_IDS.variant]?.Item.ID ?? null,
       charmId: Sockets?.[CHARM_SOCKET_ID]?.Item.ID ?? null,
     })),
   }));

@@ -46,6 +46,7 @@ export interface LobbyState {
 export interface EquippedWeapon {
   weaponId: string;
   skinId: string | null;
+  variantId: string | null;
   charmId: string | null;
 }
 

@@ -29,6 +29,6 @@ export const ownRankQuery = defineStoredQuery<RankInfo>({
     peakActId: z.string().nullable(),
     placementMatchesLeft: z.number(),
   }),
-  staleTime: STALE_TIMES.medium,
+  staleTime: STALE_TIMES.short,
   fetchValue: scope => fetchRank(scope, scope.accountId),
 });

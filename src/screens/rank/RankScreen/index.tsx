@@ -16,10 +16,12 @@ import { RankSkeleton } from './components/RankSkeleton';
 import { RatingBar } from './components/RatingBar';
 import { TrendCard } from './components/TrendCard';
 import { styles } from './styles';
+import { useScrollToEndOnKeyboard } from './useScrollToEndOnKeyboard';
 
 export const RankScreen = ({ navigation }: ScreenProps<'Rank'>) => {
   const { t } = useTranslation();
   const { pageGlow } = useTheme();
+  const keyboardProps = useScrollToEndOnKeyboard();
   const ownRank = useOwnRank();
   const updates = useRatingUpdates();
   const reload = () => Promise.all([ownRank.reload(), updates.reload()]);
@@ -41,7 +43,7 @@ export const RankScreen = ({ navigation }: ScreenProps<'Rank'>) => {
         skeleton={<RankSkeleton />}
       >
         {rank => (
-          <ScrollContent onRefresh={reload}>
+          <ScrollContent {...keyboardProps} onRefresh={reload}>
             <RankHero rank={rank} />
             <RatingBar rank={rank} />
             <TrendCard updates={updates} />

@@ -19,7 +19,11 @@ export const Roster = ({ lobby, poll }: RosterProps) => {
 
   return (
     <>
-      <ResourceNotice resource={poll.failure ? poll : lookups} />
+      <ResourceNotice
+        resource={
+          poll.failure ? poll : { ...lookups, updatedAt: poll.updatedAt }
+        }
+      />
       <ScrollContent
         onRefresh={() => Promise.all([poll.reload(), lookups.reload()])}
       >

@@ -16,7 +16,12 @@ export const PlayerHero = ({ player }: { player: NamedPlayer }) => {
       art={<Avatar uri={agent?.imageUrl ?? null} size={isNarrow ? 80 : 100} />}
     >
       {player.isHidden && <Icon icon={EyeOff} />}
-      <Text role="heading" variant={isNarrow ? 'h3' : 'h2'}>
+      <Text
+        role="heading"
+        variant={isNarrow ? 'title' : 'h2'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {title}
       </Text>
       {player.name && <Text variant="bodySmall">#{player.name.tag}</Text>}

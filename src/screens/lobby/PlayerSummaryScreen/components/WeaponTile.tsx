@@ -6,17 +6,26 @@ import { Text } from '../../../../components/Text';
 import { useCatalogueTable } from '../../../../modules/catalogue/hooks';
 import type { EquippedSkin } from '../../../../modules/lobby/equippedSkins';
 
-export const WeaponTile = ({ weaponId, skin, charmId }: EquippedSkin) => {
+export const WeaponTile = ({
+  weaponId,
+  skin,
+  variantId,
+  charmId,
+}: EquippedSkin) => {
   const { t } = useTranslation();
   const weapon = useCatalogueTable('weapons').data?.findRow(weaponId);
   const charm = useCatalogueTable('charms').data?.findRow(charmId);
+  const details = useCatalogueTable('skinDetails', weaponId).data?.findRow(
+    skin?.id,
+  );
+  const variant = details?.variants.find(({ id }) => id === variantId);
 
   return (
     <ItemTile
       variant="weapon"
       title={skin?.name ?? t('common.unknownItem')}
       subtitle={charm?.name}
-      imageUri={skin?.imageUrl ?? null}
+      imageUri={variant?.imageUrl ?? skin?.imageUrl ?? null}
       rarity={skin?.rarity}
       header={
         <>
