@@ -150,6 +150,7 @@ test('one poll serves every tab, and stops in the background and offline', async
 
   await page.clock.install();
   await app.signIn();
+  await expectPollCount(1);
   await app.openTab('Pass');
   await app.openTab('More');
 

@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { focusManager, QueryObserver } from '@tanstack/react-query';
 import type { AccountScope } from '../../services/account/types';
 import { SECOND_MS } from '../../utils/time';
 import { invalidateMatches } from '../matches/api';
@@ -25,6 +25,9 @@ const invalidateMatchResults = (scope: AccountScope) => {
 export const startLobbyPolling = (scope: AccountScope) => {
   const observer = new QueryObserver(scope.queryClient, {
     ...getLobbyOptions(scope),
+    // iOS can launch the app in the background, where even the first poll must wait.
+    enabled: () => focusManager.isFocused(),
+    refetchOnWindowFocus: 'always',
     refetchInterval: POLL_INTERVAL_MS,
     notifyOnChangeProps: ['data'],
   });

@@ -7,17 +7,14 @@ import { joinDetails } from '../matches/useMatchLabels';
 export const usePlayerLabels = (player: NamedPlayer) => {
   const { t } = useTranslation();
   const agent = useCatalogueTable('agents').data?.findRow(player.agentId);
+  const title = player.isHidden
+    ? t('common.hidden')
+    : (player.name?.gameName ?? agent?.name ?? t('lobby.player'));
   const subtitle = joinDetails(
-    agent?.name,
+    agent?.name !== title && agent?.name,
     !player.isLockedIn && t('lobby.picking'),
     player.level !== null && t('lobby.level', { level: player.level }),
   );
 
-  return {
-    agent,
-    title: player.isHidden
-      ? t('common.hidden')
-      : (player.name?.gameName ?? agent?.name ?? t('lobby.player')),
-    subtitle,
-  };
+  return { agent, title, subtitle };
 };

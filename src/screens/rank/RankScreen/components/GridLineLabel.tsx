@@ -7,17 +7,17 @@ import { applyAlpha, createThemedStyles, spacing } from '../../../../theme';
 interface GridLineLabelProps {
   /** A multiple of 100 on the scale of `RatingTrend`. */
   points: number;
-  bottom: number;
+  position: { top: number } | { bottom: number };
 }
 
-export const GridLineLabel = ({ points, bottom }: GridLineLabelProps) => {
+export const GridLineLabel = ({ points, position }: GridLineLabelProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const tierName = useTierName(points / RR_PER_TIER);
   const immortalRr = points - IMMORTAL_TIER * RR_PER_TIER;
 
   return (
-    <Text variant="caption" color="text2" style={[styles.label, { bottom }]}>
+    <Text variant="caption" color="text2" style={[styles.label, position]}>
       {immortalRr > 0 ? t('rank.rr', { rr: immortalRr }) : tierName}
     </Text>
   );
@@ -27,7 +27,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   label: {
     position: 'absolute',
     left: -spacing.xs,
-    marginBottom: 2,
+    marginVertical: 2,
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,
     // Keeps the label legible where the curve passes behind it.

@@ -13,12 +13,19 @@ import Svg, {
 import { useFormatter } from '../../../../i18n/format';
 import type { RatingTrend } from '../../../../modules/rank/ratingTrend';
 import { useTheme } from '../../../../theme';
+import { sumBy } from '../../../../utils/collections';
 import { GridLineLabel } from './GridLineLabel';
 
 const HEIGHT = 144;
 const MARKER_RADIUS = 10;
-/** Leaves room for a label above the highest grid line, and for the fill below the lowest point. */
+/** Leaves room for the labels of the outermost grid lines. */
 const VERTICAL_PADDING = 24;
+
+/** Where the curve runs along the labels, which go on the other side of their grid line. */
+const getLeadingMean = (points: readonly number[]) => {
+  const leadingPoints = points.slice(0, Math.ceil(points.length / 4));
+  return sumBy(leadingPoints, point => point) / leadingPoints.length;
+};
 
 export const RatingChart = ({ trend }: { trend: RatingTrend }) => {
   const { points, gridLines, changes } = trend;
@@ -81,7 +88,11 @@ export const RatingChart = ({ trend }: { trend: RatingTrend }) => {
         <GridLineLabel
           key={value}
           points={value}
-          bottom={HEIGHT - getY(value)}
+          position={
+            value > getLeadingMean(points)
+              ? { bottom: HEIGHT - getY(value) }
+              : { top: getY(value) }
+          }
         />
       ))}
     </View>

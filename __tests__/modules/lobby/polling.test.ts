@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { fetchLobbyState } from '../../../src/modules/lobby/api';
 import { startLobbyPolling } from '../../../src/modules/lobby/polling';
 import { ratingUpdatesQuery } from '../../../src/modules/matches/api';
@@ -36,6 +37,8 @@ const enterAndLeavePhase = async phase => {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.clearAllMocks();
+  focusManager.setFocused(true);
   scope = { queryClient: createQueryClient() };
   cacheResults();
 });
@@ -43,6 +46,14 @@ beforeEach(() => {
 afterEach(() => {
   stopPolling();
   jest.useRealTimers();
+});
+
+test('does not poll when it starts in the background', async () => {
+  focusManager.setFocused(false);
+  stopPolling = startLobbyPolling(scope);
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(fetchLobbyState).not.toHaveBeenCalled();
 });
 
 test('invalidates matches, rank and pass when a match ends', async () => {
