@@ -7,22 +7,16 @@ import { ScrollContent } from '../../../../components/ScrollContent';
 import { useInventory } from '../../../../modules/inventory/hooks';
 import { useSkinDetail } from '../../../../modules/skins/hooks';
 import { listLockedIds } from '../../../../modules/skins/ownership';
-import {
-  getInitialPick,
-  pickLevel,
-  pickVariant,
-  resolvePick,
-} from '../../../../modules/skins/pick';
+import { getInitialPick, resolvePick } from '../../../../modules/skins/pick';
 import type { SkinListing, SkinPick } from '../../../../modules/skins/types';
 import { getRarityColors, spacing, useTheme } from '../../../../theme';
 import { EquipButton } from '../../../loadout/EquipButton';
 import { PushedScreen } from '../../../shared/PushedScreen';
-import { LevelPicker } from './LevelPicker';
 import { SkinActions } from './SkinActions';
 import { SkinArt } from './SkinArt';
 import { PickersSkeleton } from './SkinPageSkeleton';
+import { SkinPickers } from './SkinPickers';
 import { SkinSummary } from './SkinSummary';
-import { VariantPicker } from './VariantPicker';
 
 export const SkinPage = ({ skin }: { skin: SkinListing }) => {
   const theme = useTheme();
@@ -65,25 +59,14 @@ export const SkinPage = ({ skin }: { skin: SkinListing }) => {
         />
         <SkinSummary skin={skin} lockedCount={lockedIds.length} />
         <ResourceView resource={detail} skeleton={<PickersSkeleton />}>
-          {({ levels, variants }) => (
-            <>
-              {variants.length > 1 && (
-                <VariantPicker
-                  variants={variants}
-                  lockedIds={lockedIds}
-                  selectedIndex={pick.variantIndex}
-                  onSelect={index => setChosenPick(pickVariant(skin, index))}
-                />
-              )}
-              {levels.length > 1 && (
-                <LevelPicker
-                  levels={levels}
-                  lockedIds={lockedIds}
-                  selectedIndex={pick.levelIndex}
-                  onSelect={index => setChosenPick(pickLevel(pick, index))}
-                />
-              )}
-            </>
+          {data => (
+            <SkinPickers
+              skin={skin}
+              detail={data}
+              lockedIds={lockedIds}
+              pick={pick}
+              onChange={setChosenPick}
+            />
           )}
         </ResourceView>
       </ScrollContent>
