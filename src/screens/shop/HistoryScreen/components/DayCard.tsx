@@ -7,7 +7,7 @@ import { useFormatter } from '../../../../i18n/format';
 import { toLocalNoon } from '../../../../modules/history/dates';
 import type { HistoryDay } from '../../../../modules/history/types';
 import { spacing } from '../../../../theme';
-import { DAY_MS } from '../../../../utils/time';
+import { getLocalDayNumber } from '../../../../utils/time';
 import type { SkinTable } from '../describeOffer';
 import { SnapshotSummary } from './SnapshotSummary';
 
@@ -21,7 +21,8 @@ export const DayCard = memo(({ day, todayNoon, skins }: DayCardProps) => {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const noon = toLocalNoon(day.date);
-  const isLabeledByWeekday = Math.round((todayNoon - noon) / DAY_MS) > 1;
+  const isLabeledByWeekday =
+    getLocalDayNumber(todayNoon) - getLocalDayNumber(noon) > 1;
 
   const dayHeading = (
     <>
