@@ -25,7 +25,12 @@ export const TeamCrest = ({ tag, isOwnTeam }: TeamCrestProps) => {
       aria-hidden
       style={[styles.crest, isOwnTeam ? styles.large : styles.small]}
     >
-      <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        style={StyleSheet.absoluteFill}
+      >
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0} stopColor={accent.to} />

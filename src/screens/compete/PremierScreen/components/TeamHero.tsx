@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '../../../../components/HeroCard';
 import { Tag } from '../../../../components/Tag';
 import { Text } from '../../../../components/Text';
+import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import type { PremierTeam } from '../../../../modules/premier/types';
 import { spacing } from '../../../../theme';
 import { TeamCrest } from './TeamCrest';
@@ -13,16 +14,14 @@ const MAX_LARGE_NAME_LENGTH = 10;
 export const TeamHero = ({ team }: { team: PremierTeam }) => {
   const { name, tag, season } = team;
   const { t } = useTranslation();
+  const isCompact = useIsNarrowScreen() || name.length > MAX_LARGE_NAME_LENGTH;
 
   return (
     <HeroCard art={<TeamCrest tag={tag} isOwnTeam />}>
       <Text variant="caption">
         {[tag && `#${tag}`, season?.name].filter(Boolean).join(' · ')}
       </Text>
-      <Text
-        role="heading"
-        variant={name.length > MAX_LARGE_NAME_LENGTH ? 'h2' : 'h1'}
-      >
+      <Text role="heading" variant={isCompact ? 'h2' : 'h1'}>
         {name}
       </Text>
       <View style={styles.tags}>
