@@ -1,5 +1,9 @@
 import { esportsScheduleQuery } from '../../../src/modules/esports/api';
-import { selectStageIds } from '../../../src/modules/esports/schedule';
+import {
+  hasLiveOrDueMatch,
+  selectStageIds,
+} from '../../../src/modules/esports/schedule';
+import { DAY_MS } from '../../../src/utils/time';
 import { setUpHarness } from '../../support/harness';
 
 const MATCH_COUNT = 28;
@@ -108,4 +112,14 @@ it('selects the stages of unfinished tournaments and of each league’s latest o
     'running',
     'qualifier',
   ]);
+});
+
+it.each([
+  ['a live match', true, 'live', 1],
+  ['a match that is due to start', true, 'upcoming', 1],
+  ['a future match', false, 'upcoming', -1],
+  ['a match that was never played', false, 'upcoming', DAY_MS],
+  ['a completed match', false, 'completed', 1],
+] as const)('with %s, polling is %p', (_description, expected, state, now) => {
+  expect(hasLiveOrDueMatch([{ state, startsAt: 0 }], now)).toBe(expected);
 });

@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
+import { useClock } from '../../hooks/useClock';
 import { useInvalidateWhen } from '../../hooks/useInvalidateWhen';
 import { useStoredQuery } from '../../hooks/useStoredQuery';
 import { useScope } from '../../services/account/context';
 import { MINUTE_MS } from '../../utils/time';
 import { useLanguage } from '../settings/hooks';
 import { esportsScheduleQuery } from './api';
+import { hasLiveOrDueMatch } from './schedule';
 import type { EsportsSchedule } from './types';
 
 const LIVE_POLL_INTERVAL_MS = 2 * MINUTE_MS;
@@ -20,11 +22,15 @@ export const useEsportsSchedule = ({ enabled = true } = {}) => {
   return schedule;
 };
 
-/** Polls in the foreground while `schedule` has a live match. */
+/** Polls in the foreground while a match of `schedule` is live or due to start. */
 export const useLiveScorePolling = (schedule: EsportsSchedule | undefined) => {
+  const isPolling = useClock(now =>
+    hasLiveOrDueMatch(schedule?.matches ?? [], now),
+  );
+
   useQuery({
     ...esportsScheduleQuery.getFetchOptions(useScope()),
-    enabled: schedule?.matches.some(match => match.state === 'live') ?? false,
+    enabled: isPolling,
     refetchInterval: LIVE_POLL_INTERVAL_MS,
   });
 };

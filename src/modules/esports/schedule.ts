@@ -1,7 +1,10 @@
 import { groupBy } from '../../utils/collections';
+import { HOUR_MS } from '../../utils/time';
 import { LEAGUE_IDS } from './leagues';
 import type { Fixture, Overview, Tournament } from './schema';
 import type { EsportsMatch, EsportsSide } from './types';
+
+const MAX_START_DELAY_MS = 6 * HOUR_MS;
 
 /** The stages of every unfinished tournament, and of each league's most recently started one. */
 export const selectStageIds = (tournaments: Tournament[], now: number) =>
@@ -51,3 +54,13 @@ export const createSchedule = (overview: Overview, fixtures: Fixture[]) => {
 
   return { leagues, matches };
 };
+
+export const hasLiveOrDueMatch = (
+  matches: readonly Pick<EsportsMatch, 'state' | 'startsAt'>[],
+  now: number,
+) =>
+  matches.some(({ state, startsAt }) =>
+    state === 'upcoming'
+      ? startsAt <= now && now < startsAt + MAX_START_DELAY_MS
+      : state === 'live',
+  );
