@@ -26,7 +26,7 @@ export const RewardTile = memo(({ reward, onPreview }: RewardTileProps) => {
     <Touchable
       aria-label={[levelName, name, trackName, statusName].join(', ')}
       onPress={() => onPreview(reward)}
-      style={styles.tile}
+      style={[styles.tile, status === 'next' && styles.nextTile]}
     >
       <Glow color={glowColor} strength={status === 'next' ? 0.4 : 0.24} />
       <View style={styles.header}>
@@ -59,7 +59,6 @@ export const RewardTile = memo(({ reward, onPreview }: RewardTileProps) => {
           {name}
         </Text>
       </View>
-      <View style={[styles.outline, status === 'next' && styles.nextOutline]} />
     </Touchable>
   );
 });
@@ -68,20 +67,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
     gap: spacing.xs,
-    padding: 10,
+    padding: spacing.sm + 1,
+    borderWidth: 1,
+    borderColor: colors.line,
     borderRadius: radii.tile,
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  outline: {
-    position: 'absolute',
-    inset: 0,
-    borderRadius: radii.tile,
-    borderWidth: 1,
-    borderColor: colors.line,
-    pointerEvents: 'none',
-  },
-  nextOutline: { borderWidth: 2, borderColor: colors.accent },
+  nextTile: { padding: spacing.sm, borderWidth: 2, borderColor: colors.accent },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
