@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test.use({ viewport: { width: 1280, height: 900 } });
+test.use({ viewport: { width: 1280, height: 720 } });
 
 test('the control panel drives the phone and the stand-in', async ({
   app,

@@ -26,7 +26,7 @@ export const PhoneFrame = ({ phone }: { phone: Phone }) => {
           src={launch.url}
           width={width}
           height={SCREEN_HEIGHT}
-          style={{ scale }}
+          style={{ transform: `scale(${scale})` }}
         />
       )}
       {!isAppOpen && <p>The app is closed</p>}

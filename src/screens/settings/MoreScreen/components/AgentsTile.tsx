@@ -63,11 +63,11 @@ const styles = StyleSheet.create({
   bust: {
     position: 'absolute',
     bottom: 0,
-    width: '54%',
+    width: '50%',
     maxHeight: '80%',
     aspectRatio: 1,
   },
-  left: { left: '-4%' },
-  right: { right: '-4%' },
-  center: { width: '68%', maxHeight: '100%' },
+  left: { left: 0 },
+  right: { right: 0 },
+  center: { width: '64%', maxHeight: '100%' },
 });
