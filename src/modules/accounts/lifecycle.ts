@@ -20,7 +20,7 @@ import { deleteOrphanedData } from './orphanedData';
 import { closeAccountScope, getAccountScope } from './registry';
 import {
   clearSlot,
-  findFreeSlot,
+  listFreeSlots,
   readSlotOwners,
   writeSlotOwner,
 } from './slots';
@@ -95,7 +95,7 @@ export const saveAccount = (
       return 'saved';
     }
 
-    const slot = findFreeSlot(list.accounts);
+    const [slot] = listFreeSlots(list.accounts);
     if (slot === undefined) {
       return 'limitReached';
     }

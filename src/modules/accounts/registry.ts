@@ -64,6 +64,12 @@ export const getAccountScope = (
   return scope;
 };
 
+/** Null with no account. */
+export const getActiveScope = (services: Services) => {
+  const activeId = getAccountsStore(services).getState().value?.activeId;
+  return activeId ? getAccountScope(services, activeId) : null;
+};
+
 export const closeAccountScope = async (
   services: Services,
   accountId: string,

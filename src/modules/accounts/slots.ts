@@ -12,8 +12,8 @@ const ownerRecord = { key: 'owner', version: 1, schema: accountSchema };
 
 export const getSlotDatabaseName = (slot: number) => `account-${slot}`;
 
-export const findFreeSlot = (accounts: readonly Account[]) =>
-  SLOTS.find(slot => accounts.every(account => account.slot !== slot));
+export const listFreeSlots = (accounts: readonly Account[]) =>
+  SLOTS.filter(slot => accounts.every(account => account.slot !== slot));
 
 export const clearSlot = (services: Services, slot: number) =>
   services.device

@@ -56,6 +56,15 @@ export const saveOutgoingPrices = (
   );
 };
 
+/** A stored price is never replaced. */
+export const mergePrices = (
+  scope: AccountScope,
+  newPrices: Record<string, number>,
+) =>
+  getPricesStore(scope).update(prices =>
+    replaceEqualDeep(prices, { ...newPrices, ...prices }),
+  );
+
 /** Takes prices from the ended `snapshots` for the skins that have none stored. */
 export const addMissingPrices = (
   scope: AccountScope,
@@ -67,7 +76,5 @@ export const addMissingPrices = (
       .filter(snapshot => snapshot.nextResetAt <= now)
       .flatMap(snapshot => snapshot.offers),
   );
-  return getPricesStore(scope).update(prices =>
-    replaceEqualDeep(prices, { ...pastPrices, ...prices }),
-  );
+  return mergePrices(scope, pastPrices);
 };

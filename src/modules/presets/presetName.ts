@@ -3,14 +3,21 @@ import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 30;
 
-const normalizeName = (name: string) =>
+export const normalizeName = (name: string) =>
   name
     .normalize('NFC')
     .replace(/\u200b/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
-/** `takenNames` are the names of the other presets. Length is counted in code points. */
+/** Length is counted in code points. */
+export const hasValidNameLength = (name: string) =>
+  name !== '' && [...name].length <= MAX_NAME_LENGTH;
+
+export const isSameName = (first: string, second: string) =>
+  first.toLowerCase() === second.toLowerCase();
+
+/** `takenNames` are the names of the other presets. */
 export const createPresetNameSchema = (
   t: TFunction,
   takenNames: readonly string[],
@@ -19,11 +26,10 @@ export const createPresetNameSchema = (
     .string()
     .overwrite(normalizeName)
     .refine(
-      name => name !== '' && [...name].length <= MAX_NAME_LENGTH,
+      hasValidNameLength,
       t('loadout.presets.invalidName', { max: MAX_NAME_LENGTH }),
     )
     .refine(
-      name =>
-        takenNames.every(other => other.toLowerCase() !== name.toLowerCase()),
+      name => !takenNames.some(other => isSameName(other, name)),
       t('loadout.presets.duplicateName'),
     );

@@ -3,22 +3,16 @@ import { useEffect } from 'react';
 import { showToast } from '../../../components/toast';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { i18n } from '../../../i18n';
+import { describeHits } from '../../../modules/shop/describeHits';
 import type { ShopContent, SkinListing } from '../../../modules/shop/types';
 import { takeNewWishlistHits } from '../../../modules/shop/wishlistHits';
 import { useScope } from '../../../services/account/context';
 import { ignoreError } from '../../../utils/promises';
 
 const showHitsToast = (hits: SkinListing[]) => {
-  const [firstHit] = hits;
-  const count = new Set(hits.map(hit => hit.skinId)).size;
-  if (count > 1) {
-    showToast({ icon: Star, message: i18n.t('shop.hits.several', { count }) });
-  } else if (firstHit) {
-    showToast({
-      icon: Star,
-      message: i18n.t(`shop.hits.${firstHit.section}`),
-      detail: firstHit.visibleName ?? undefined,
-    });
+  const text = describeHits(hits, i18n.t);
+  if (text) {
+    showToast({ icon: Star, ...text });
   }
 };
 
