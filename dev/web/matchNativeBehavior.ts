@@ -1,4 +1,9 @@
-import { Appearance, type ColorSchemeName, TextInput } from 'react-native';
+import {
+  Appearance,
+  type ColorSchemeName,
+  Linking,
+  TextInput,
+} from 'react-native';
 
 // react-native-web lacks this method.
 Object.assign(Appearance, {
@@ -6,6 +11,11 @@ Object.assign(Appearance, {
     document.documentElement.style.colorScheme =
       colorScheme === 'unspecified' ? '' : colorScheme;
   },
+});
+
+// A browser has no system settings; this acts as the player granting the notification permission.
+Object.assign(Linking, {
+  openSettings: async () => localStorage.removeItem('notificationPermission'),
 });
 
 // The bottom sheet calls this method on blur; react-native-web has only its deprecated name.

@@ -1,6 +1,8 @@
 import type { Root } from 'react-dom/client';
 import { App } from '../../App';
 import { runBackgroundTask } from '../../src/app/runBackgroundTask';
+import { getServices } from '../../src/services/getServices';
+import { createStandInControl } from '../stand-in/client/control';
 import { createStandInTransport } from '../stand-in/client/transport';
 import {
   blockInAirplaneMode,
@@ -37,7 +39,12 @@ export const startApp = (root: Root, standInUrl: string) => {
     openApp: () => root.render(<App {...environment} />),
     closeApp: () => root.render(null),
     openLink,
-    runBackgroundTask: () => runBackgroundTask(environment),
+    runBackgroundTask: async () => {
+      // A rotation moves only the stand-in's clock, and the task skips a shop that has not ended.
+      const serverTime = await createStandInControl(standInUrl).getTime();
+      getServices(environment).clock.setServerTime(serverTime);
+      await runBackgroundTask(environment);
+    },
     setAirplaneMode,
   };
   window.phoneSystem.openApp();

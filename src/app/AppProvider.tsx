@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -11,13 +11,13 @@ import { getServices } from '../services/getServices';
 import type { Environment } from '../services/types';
 import { AppTasks } from './AppTasks';
 import { StartupGate } from './StartupGate';
-import { useSystemEvents } from './useSystemEvents';
+import { subscribeToSystemState } from './systemState';
 
 export const AppProvider = ({
   children,
   ...environment
 }: PropsWithChildren<Environment>) => {
-  useSystemEvents();
+  useEffect(subscribeToSystemState, []);
 
   return (
     <ServicesContext value={getServices(environment)}>

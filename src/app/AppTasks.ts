@@ -2,10 +2,12 @@ import { useEffect } from 'react';
 import { showFailureToast } from '../components/toast';
 import { cleanUpAccounts } from '../modules/accounts/lifecycle';
 import { useCatalogueUpdate } from '../modules/catalogue/hooks';
+import { openLink } from '../modules/links/openLink';
 import { useServices } from '../services/context';
 import { Failure } from '../services/failure';
 import { ignoreError } from '../utils/promises';
 import { runBackgroundTask } from './runBackgroundTask';
+import { startSystemSurfaceSync } from './systemSurfaces';
 
 /** Work that belongs to no screen and starts once the stored state is loaded. */
 export const AppTasks = () => {
@@ -27,6 +29,19 @@ export const AppTasks = () => {
     services.device
       .scheduleBackgroundTask(() => runBackgroundTask(services))
       .catch(ignoreError);
+  }, [services]);
+
+  useEffect(() => startSystemSurfaceSync(services), [services]);
+
+  useEffect(() => {
+    const { links } = services.device;
+    const handleLink = (link: string | null) => {
+      if (link !== null) {
+        openLink(services, link).catch(showFailureToast);
+      }
+    };
+    links.getInitialLink().then(handleLink, ignoreError);
+    return links.subscribe(handleLink);
   }, [services]);
 
   return null;

@@ -1,3 +1,4 @@
+import '../../support/mockSystemState';
 import { loadStoredState } from '../../../src/app/loadStoredState';
 import { runBackgroundTask } from '../../../src/app/runBackgroundTask';
 import { cleanUpAccounts } from '../../../src/modules/accounts/lifecycle';
