@@ -111,6 +111,7 @@ test('acceptance 5: Wishlist hit', async ({ app, page, standIn }) => {
   await app.signIn();
   await getFaceDownCards(page).first().click();
   await app.pressButton(`Add ${skin.name} to your wishlist`);
+  await app.pressButton('Not now');
   await expect(getOfferCard(page, skin)).toContainText('On your wishlist');
 
   await standIn.rotateShop({ skinId: skin.skinId });

@@ -25,6 +25,7 @@ test('a skin found by search and filters can be wishlisted, removed and restored
   await expect(tiles).toHaveCount(1);
   await app.pressButton('Sunsworn Pistol, Ultra');
   await page.getByRole('checkbox', { name: 'Wishlist' }).click();
+  await app.pressButton('Not now');
   await app.pressButton('Back');
   await expect(tiles).toHaveAccessibleName(
     'Sunsworn Pistol, Ultra, Wishlisted',

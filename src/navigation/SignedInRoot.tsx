@@ -3,8 +3,10 @@ import { useCallback } from 'react';
 import { OpenSignInContext } from '../components/OpenSignInContext';
 import { useLobbyPolling } from '../modules/lobby/hooks';
 import { AvatarSync } from '../screens/loadout/AvatarSync';
+import { AlertsOffer } from '../screens/settings/AlertsOffer';
 import { useScope } from '../services/account/context';
 import { requestSignInPrompt } from '../store/signInPrompt.store';
+import { ShopRequestHandler } from './ShopRequestHandler';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignInPrompt } from './SignInPrompt';
 
@@ -19,6 +21,8 @@ export const SignedInRoot = () => {
       <BottomSheetModalProvider>
         <SignedInNavigator />
         <SignInPrompt />
+        <ShopRequestHandler />
+        <AlertsOffer />
         <AvatarSync />
       </BottomSheetModalProvider>
     </OpenSignInContext>

@@ -5,6 +5,8 @@ import { PushedScreen } from '../../shared/PushedScreen';
 import { AboutSection } from './components/AboutSection';
 import { AccentSection } from './components/AccentSection';
 import { AccountsSection } from './components/AccountsSection';
+import { AlertsSection } from './components/AlertsSection';
+import { BackupSection } from './components/BackupSection';
 import { LanguageSection } from './components/LanguageSection';
 import { PrivacySection } from './components/PrivacySection';
 import { ThemeSection } from './components/ThemeSection';
@@ -20,6 +22,8 @@ export const SettingsScreen = () => {
         <ThemeSection />
         <AccentSection />
         <LanguageSection />
+        <AlertsSection />
+        <BackupSection />
         <PrivacySection />
         <AboutSection />
       </ScrollContent>
