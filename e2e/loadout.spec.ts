@@ -1,10 +1,19 @@
 import type { Page } from '@playwright/test';
+import type { StandInControl } from '../dev/stand-in/client/control';
 import { expect, test } from './support/fixtures';
 
 const username = 'collector';
 const LOADOUT_WRITES = { urlIncludes: '/playerloadout', method: 'PUT' };
 
 const getRifle = (page: Page) => page.getByRole('button', { name: /^Rifle,/ });
+
+const getAvatar = (page: Page, cardId: string) =>
+  page.getByRole('button').locator(`img[src*="${cardId}/smallart"]`).first();
+
+const listRequestNames = async (standIn: StandInControl) =>
+  (await standIn.getRequests()).flatMap(
+    ({ url }) => /storefront|playerloadout/.exec(url) ?? [],
+  );
 
 const selectOption = (page: Page, name: string) =>
   page.getByRole('radio', { name }).click();
@@ -181,34 +190,46 @@ test('the avatar follows the player card, and a relaunch does not fetch it again
   const card = ownedItems.find(
     item => item.kind === 'card' && item.name.includes('Ember Sky'),
   );
-  const getAvatar = (cardId: string) =>
-    page.getByRole('button').locator(`img[src*="${cardId}/smallart"]`);
-  const listRequestNames = async () =>
-    (await standIn.getRequests()).flatMap(
-      ({ url }) => /storefront|playerloadout/.exec(url) ?? [],
-    );
 
   await app.signIn(username);
-  await expect(getAvatar(loadout.Identity.PlayerCardID).first()).toBeAttached();
-  expect(await listRequestNames()).toEqual(['storefront', 'playerloadout']);
+  await expect(getAvatar(page, loadout.Identity.PlayerCardID)).toBeAttached();
+  expect(await listRequestNames(standIn)).toEqual([
+    'storefront',
+    'playerloadout',
+  ]);
 
   await app.openTab('Loadout');
   await app.pressButton('Player cards');
   await searchAndSelect(page, card.name);
   await app.pressButton('Set as banner');
   await expect(page.getByText('Saved to the game')).toBeVisible();
-  await expect(getAvatar(card.id).first()).toBeAttached();
+  await expect(getAvatar(page, card.id)).toBeAttached();
 
   await standIn.clearRequests();
   await app.launch();
-  await expect(getAvatar(card.id)).toBeAttached();
+  await expect(getAvatar(page, card.id)).toBeAttached();
   await page.waitForLoadState('networkidle');
-  expect(await listRequestNames()).not.toContain('playerloadout');
+  expect(await listRequestNames(standIn)).not.toContain('playerloadout');
 });
 
-test('Skin detail equips an owned skin', async ({ app, page, standIn }) => {
+test('Skin detail equips an owned skin, and requests no loadout for any other', async ({
+  app,
+  page,
+  standIn,
+}) => {
   const skin = await standIn.getSkin({ idOrName: 'Sunsworn Rifle' });
+  const { Identity } = (await standIn.getAccount({ username })).loadout;
   await app.signIn(username);
+  await expect(getAvatar(page, Identity.PlayerCardID)).toBeAttached();
+  await standIn.clearRequests();
+  await app.launch();
+  await app.pressButton('Reveal all');
+  await app.pressButton(/^Cinderfall Rifle/);
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Equip' })).toHaveCount(0);
+  await app.pressButton('Back');
+  expect(await listRequestNames(standIn)).not.toContain('playerloadout');
+
   await app.openTab('More');
   await app.pressButton(/^Collection/);
   await app.pressButton(/^Sunsworn Rifle/);

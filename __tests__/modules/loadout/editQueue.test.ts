@@ -174,6 +174,18 @@ describe('a write that times out', () => {
     expect(editing.getCachedLoadout()).toEqual(editing.loadout);
   });
 
+  test('is found by the next read when the read that follows it fails', async () => {
+    await harness.standIn.holdReplies(LOADOUT_WRITES);
+    const outcome = tryEquipCharm();
+    await waitForHeldResponse();
+    onlineManager.setOnline(false);
+    expect(await outcome).toBe('timeout');
+    onlineManager.setOnline(true);
+
+    const { version } = await loadoutQuery.getFreshValue(editing.scope);
+    expect(version).toBe(editing.loadout.version + 1);
+  });
+
   test('succeeds without a second write when it took effect', async () => {
     await harness.standIn.holdReplies(LOADOUT_WRITES);
 

@@ -50,6 +50,11 @@ const sendChange = async (
     if (latest && includesChange(latest.loadout, change)) {
       return latest.loadout;
     }
+    // That read may have failed or lagged, so the next focus or reconnect must read again.
+    await scope.queryClient.invalidateQueries({
+      queryKey: loadoutQuery.key,
+      refetchType: 'none',
+    });
     throw error;
   }
 };

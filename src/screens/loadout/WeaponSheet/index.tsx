@@ -70,7 +70,7 @@ export const WeaponSheet = ({
             charms={tables.charms}
             slot={slot}
             onChangeSlot={setSlot}
-            preview={<GunPreview {...description} />}
+            description={description}
           />
         )}
       </ResourceView>

@@ -16,6 +16,7 @@ export const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  statusText: { flexShrink: 1, marginRight: spacing.sm },
   doneButton: { flexGrow: 1 },
   status: {
     minHeight: MIN_TARGET_SIZE,

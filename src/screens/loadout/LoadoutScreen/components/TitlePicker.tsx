@@ -10,7 +10,7 @@ import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { BLANK_TITLE_ID } from '../../../../modules/loadout/defaultItems';
 import { useOwnedIdentityItems } from '../../../../modules/loadout/itemHooks';
 import { NoMatches } from '../../../shared/itemGrid/NoMatches';
-import { useNameSearch } from '../../useNameSearch';
+import { usePickerItems } from '../../usePickerItems';
 
 interface TitlePickerProps {
   equippedId: string;
@@ -29,7 +29,7 @@ export const TitlePicker = ({ equippedId, onSelect }: TitlePickerProps) => {
     ],
     [titles.data, t],
   );
-  const results = useNameSearch(options, query);
+  const results = usePickerItems(options, query, [equippedId]);
 
   return (
     <ResourceView

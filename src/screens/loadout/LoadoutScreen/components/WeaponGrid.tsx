@@ -1,4 +1,6 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { ScrollList } from '../../../../components/ScrollList';
 import { findGun } from '../../../../modules/loadout/changes';
 import { sortGuns } from '../../../../modules/loadout/sortGuns';
@@ -22,6 +24,8 @@ interface WeaponGridProps {
 const getWeaponId = (gun: Gun) => gun.weaponId;
 
 export const WeaponGrid = ({ loadout, tables, onRefresh }: WeaponGridProps) => {
+  const listRef = useRef<FlashListRef<Gun>>(null);
+  useScrollToTop(listRef);
   const [openWeaponId, setOpenWeaponId] = useState<string | null>(null);
   const openGun = openWeaponId !== null && findGun(loadout.guns, openWeaponId);
   const guns = useMemo(
@@ -38,6 +42,7 @@ export const WeaponGrid = ({ loadout, tables, onRefresh }: WeaponGridProps) => {
   return (
     <>
       <ScrollList
+        ref={listRef}
         data={guns}
         numColumns={2}
         gap={spacing.gutter}

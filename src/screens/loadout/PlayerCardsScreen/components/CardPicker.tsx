@@ -8,7 +8,7 @@ import type { CatalogueItem } from '../../../../modules/catalogue/types';
 import type { Loadout } from '../../../../modules/loadout/types';
 import { Banner } from '../../Banner';
 import { NoMatches } from '../../../shared/itemGrid/NoMatches';
-import { useNameSearch } from '../../useNameSearch';
+import { usePickerItems } from '../../usePickerItems';
 import { useStyles } from '../styles';
 import { CardTile } from './CardTile';
 
@@ -30,7 +30,7 @@ export const CardPicker = ({
   // On a small phone a pinned preview would leave no room for the grid.
   const isPreviewPinned = !useIsNarrowScreen();
   const [query, setQuery] = useState('');
-  const results = useNameSearch(cards, query);
+  const results = usePickerItems(cards, query, [loadout.cardId]);
   const preview = <Banner cardId={selectedId} titleId={loadout.titleId} />;
 
   return (

@@ -1,5 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollList } from '../../../../components/ScrollList';
 import { StateCard } from '../../../../components/StateCard';
@@ -17,8 +17,10 @@ import type {
   Ownership,
 } from '../../../../modules/loadout/types';
 import { NoMatches } from '../../../shared/itemGrid/NoMatches';
+import type { GunDescription } from '../../useGunDescription';
 import { useLoadoutActions } from '../../useLoadoutActions';
-import { useNameSearch } from '../../useNameSearch';
+import { usePickerItems } from '../../usePickerItems';
+import { GunPreview } from './GunPreview';
 import { OptionTile } from './OptionTile';
 import { PickerToolbar } from './PickerToolbar';
 import { SkinUpgrades } from './SkinUpgrades';
@@ -29,8 +31,7 @@ interface OptionPickerProps {
   ownership: Ownership;
   charms: GunTables['charms'];
   slot: GunSlot;
-  /** Hidden during a search, which needs the space above the keyboard. */
-  preview: ReactNode;
+  description: GunDescription;
   onChangeSlot(slot: GunSlot): void;
 }
 
@@ -42,7 +43,7 @@ export const OptionPicker = ({
   ownership,
   charms,
   slot,
-  preview,
+  description,
   onChangeSlot,
 }: OptionPickerProps) => {
   const { t } = useTranslation();
@@ -55,12 +56,19 @@ export const OptionPicker = ({
         : listSkinOptions(gun, ownership),
     [slot, gun, loadout, ownership, charms],
   );
-  const results = useNameSearch(options, query ?? '');
+  const results = usePickerItems(options, query ?? '', [
+    gun.charm?.charmId,
+    gun.skin.skinId,
+  ]);
   const renderOption = useCallback(
     ({ item }: { item: GunOption }) => (
-      <OptionTile option={item} onChange={applyChange} />
+      <OptionTile
+        option={item}
+        weaponName={description.weaponName}
+        onChange={applyChange}
+      />
     ),
-    [applyChange],
+    [description.weaponName, applyChange],
   );
 
   return (
@@ -71,7 +79,8 @@ export const OptionPicker = ({
       renderItem={renderOption}
       header={
         <>
-          {query === null && preview}
+          {/* A search needs the space above the keyboard. */}
+          {query === null && <GunPreview {...description} />}
           <PickerToolbar
             slot={slot}
             canChangeSlot={canHoldCharm(gun.weaponId)}

@@ -37,7 +37,7 @@ export const SaveStatus = ({ loadout }: { loadout: Loadout }) => {
   return (
     <View role="status" aria-live="polite" style={[styles.row, styles.status]}>
       <Icon icon={status.icon} size={16} color={status.color} />
-      <Text variant="label" color={status.color} style={styles.shrink}>
+      <Text variant="label" color={status.color} style={styles.statusText}>
         {t(status.key)}
       </Text>
       {isSaved && <UndoButton undoChange={undoChange} />}
