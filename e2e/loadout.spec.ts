@@ -224,7 +224,7 @@ test('Skin detail equips an owned skin, and requests no loadout for any other', 
   await standIn.clearRequests();
   await app.launch();
   await app.pressButton('Reveal all');
-  await app.pressButton(/^Cinderfall Rifle/);
+  await app.pressButton(/Cinderfall Rifle.*Points/);
   await expect(page.getByRole('radio').first()).toBeVisible();
   await expect(page.getByRole('button', { name: 'Equip' })).toHaveCount(0);
   await app.pressButton('Back');

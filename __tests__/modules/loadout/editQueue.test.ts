@@ -83,7 +83,7 @@ describe('a read that lags behind a write', () => {
     );
   });
 
-  test('is believed after a minute', async () => {
+  test('is accepted after a minute', async () => {
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() + MINUTE_MS);
     await refetchLoadout();
     expect(editing.getCachedLoadout()).toEqual(editing.loadout);

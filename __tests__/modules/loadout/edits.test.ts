@@ -77,7 +77,7 @@ test('a locked variant of an owned skin is not written', async () => {
 
   const { skippedItems } = await equipSkin('Sunsworn Sniper', 1, 1);
 
-  expect(skippedItems).toMatchObject([{ kind: 'skin', reason: 'notOwned' }]);
+  expect(skippedItems).toMatchObject([{ kind: 'skin', reason: 'locked' }]);
   expect(await listWrittenPaths()).toEqual([]);
 });
 

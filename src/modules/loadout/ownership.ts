@@ -30,19 +30,22 @@ export const listOwnedVariants = (inventory: Inventory, skin: DetailedSkin) =>
     (variant, index) => index === 0 || getOwnedIds(inventory).has(variant.id),
   );
 
-export const canEquipSkin = (
+export const getSkinAvailability = (
   { inventory, skins }: Ownership,
   weaponId: string,
   { skinId, levelId, variantId }: EquippedSkin,
-) => {
+): 'owned' | 'locked' | 'notOwned' => {
   const skin = skins.find(({ id }) => id === skinId);
   if (!skin) {
     // A skin that is newer than the catalogue comes from an earlier loadout, so its ids belong together.
-    return getOwnedIds(inventory).has(levelId);
+    return getOwnedIds(inventory).has(levelId) ? 'owned' : 'notOwned';
   }
-  return (
-    skin.weaponId === weaponId &&
-    listOwnedLevels(inventory, skin).some(({ id }) => id === levelId) &&
-    listOwnedVariants(inventory, skin).some(({ id }) => id === variantId)
-  );
+  const levels = listOwnedLevels(inventory, skin);
+  if (skin.weaponId !== weaponId || levels.length === 0) {
+    return 'notOwned';
+  }
+  const isUnlocked =
+    levels.some(({ id }) => id === levelId) &&
+    listOwnedVariants(inventory, skin).some(({ id }) => id === variantId);
+  return isUnlocked ? 'owned' : 'locked';
 };

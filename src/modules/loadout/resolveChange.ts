@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { findGun, mergeChange } from './changes';
 import { assignCharms } from './charms';
-import { canEquipSkin, listOwnedIdentityIds } from './ownership';
+import { getSkinAvailability, listOwnedIdentityIds } from './ownership';
 import type {
   Gun,
   IdentitySlot,
@@ -10,7 +10,7 @@ import type {
   Ownership,
 } from './types';
 
-/** Applies the part of `change` that the account can equip, and lists each other item once. */
+/** Applies the owned part of `change`, and lists each other item once. What is equipped counts as owned. */
 export const resolveChange = (
   loadout: Loadout,
   change: LoadoutChange,
@@ -25,13 +25,13 @@ export const resolveChange = (
 
   const resolveSkin = (gun: Gun): Gun => {
     const skin = findGun(change.guns, gun.weaponId)?.skin ?? gun.skin;
-    if (
-      shallow(skin, gun.skin) ||
-      canEquipSkin(ownership, gun.weaponId, skin)
-    ) {
+    const availability = shallow(skin, gun.skin)
+      ? 'owned'
+      : getSkinAvailability(ownership, gun.weaponId, skin);
+    if (availability === 'owned') {
       return { ...gun, skin };
     }
-    skippedItems.push({ kind: 'skin', id: skin.skinId, reason: 'notOwned' });
+    skippedItems.push({ kind: 'skin', id: skin.skinId, reason: availability });
     return gun;
   };
 

@@ -60,21 +60,23 @@ const listReservedInstanceIds = (raw: RawLoadout, guns: Gun[]) =>
   ).filter(id => !guns.some(gun => gun.charm?.instanceId === id));
 
 /** Keeps the response beside its parsed form, because a write must return the keys that are not parsed. */
-export const loadoutDocumentSchema = z
-  .preprocess(
-    body => ({ raw: body, fields: body }),
-    z.object({ raw: rawLoadoutSchema, fields: knownFieldsSchema }),
-  )
-  .transform(({ raw, fields }) => {
+export const loadoutDocumentSchema = rawLoadoutSchema.transform(
+  (raw, context) => {
+    const { data, error } = knownFieldsSchema.safeParse(raw);
+    if (error) {
+      error.issues.forEach(issue => context.addIssue({ ...issue }));
+      return z.NEVER;
+    }
     const loadout: Loadout = {
-      version: fields.Version,
-      guns: fields.Guns,
-      cardId: fields.Identity.PlayerCardID ?? DEFAULT_CARD_ID,
-      titleId: fields.Identity.PlayerTitleID ?? BLANK_TITLE_ID,
-      reservedInstanceIds: listReservedInstanceIds(raw, fields.Guns),
+      version: data.Version,
+      guns: data.Guns,
+      cardId: data.Identity.PlayerCardID ?? DEFAULT_CARD_ID,
+      titleId: data.Identity.PlayerTitleID ?? BLANK_TITLE_ID,
+      reservedInstanceIds: listReservedInstanceIds(raw, data.Guns),
     };
     return { raw, loadout };
-  });
+  },
+);
 
 export type LoadoutDocument = z.infer<typeof loadoutDocumentSchema>;
 

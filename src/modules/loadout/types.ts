@@ -41,8 +41,8 @@ export interface LoadoutEdit {
 export interface SkippedItem {
   kind: GunSlot | IdentitySlot;
   id: string;
-  /** `inUse`: every instance of the charm is on another gun. */
-  reason: 'notOwned' | 'inUse';
+  /** `locked`: the skin is owned, but not that level or variant. `inUse`: the charm has no free instance. */
+  reason: 'notOwned' | 'locked' | 'inUse';
 }
 
 export interface EditResult {

@@ -8,7 +8,7 @@ import { useCatalogueTable } from '../../modules/catalogue/hooks';
 import { includesChange } from '../../modules/loadout/changes';
 import { useIsSaving, useLoadout } from '../../modules/loadout/hooks';
 import { useOwnership } from '../../modules/loadout/itemHooks';
-import { canEquipSkin } from '../../modules/loadout/ownership';
+import { getSkinAvailability } from '../../modules/loadout/ownership';
 import type { EquippedSkin, Gun } from '../../modules/loadout/types';
 import { useLoadoutActions } from './useLoadoutActions';
 
@@ -46,7 +46,8 @@ const OwnedSkinButton = ({ weaponId, skin }: SkinChange) => {
 
 const OwnershipGate = ({ weaponId, skin }: SkinChange) => {
   const ownership = useOwnership(weaponId).data;
-  return ownership && canEquipSkin(ownership, weaponId, skin) ? (
+  return ownership &&
+    getSkinAvailability(ownership, weaponId, skin) === 'owned' ? (
     <OwnedSkinButton weaponId={weaponId} skin={skin} />
   ) : null;
 };

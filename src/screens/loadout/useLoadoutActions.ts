@@ -24,7 +24,7 @@ const showNotSavedToast = (error: unknown) => {
   }
 };
 
-/** `message` is shown unless everything in the edit was skipped. */
+/** Shows `message`, or the reason for a skip that left nothing to write. */
 const showResultToast = (
   { skippedItems, undoChange }: EditResult,
   message?: string,

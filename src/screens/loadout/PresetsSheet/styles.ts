@@ -1,4 +1,4 @@
-import { createThemedStyles, radii, spacing } from '../../../theme';
+import { createThemedStyles, radii } from '../../../theme';
 
 export const useStyles = createThemedStyles(({ colors }) => ({
   row: {

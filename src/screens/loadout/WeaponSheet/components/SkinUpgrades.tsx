@@ -8,7 +8,6 @@ import {
 } from '../../../../modules/loadout/ownership';
 import { selectSkin } from '../../../../modules/loadout/skinSelection';
 import type {
-  EquippedSkin,
   Gun,
   LoadoutChange,
   Ownership,
