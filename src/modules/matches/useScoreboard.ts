@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { toLocalResource } from '../../hooks/resources';
+import { useRemoteResource } from '../../hooks/useRemoteResource';
 import { useScope } from '../../services/account/context';
 import { getArchiveStore } from '../../store/matches.store';
 import { ignoreError } from '../../utils/promises';
@@ -26,11 +27,11 @@ const useMatchRating = (match: Match | undefined) => {
   );
 };
 
-/** A match never changes, so it has no offline state. `match` gains its names once `names` has loaded. */
+/** `match` gains its players' names once `names` has loaded. */
 export const useScoreboard = (matchId: string) => {
   const scope = useScope();
   const match = toLocalResource(useQuery(getMatchQueryOptions(scope, matchId)));
-  const names = toLocalResource(
+  const names = useRemoteResource(
     useQuery({
       queryKey: ['matchNames', matchId],
       queryFn: () => loadMatchNames(scope, matchId),

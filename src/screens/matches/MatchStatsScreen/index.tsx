@@ -12,7 +12,7 @@ import { useStoredMatches } from '../../../modules/matches/useMatchList';
 import { PushedScreen } from '../../shared/PushedScreen';
 import { MatchesSkeleton } from '../MatchesSkeleton';
 import { ModeFilter } from '../ModeFilter';
-import { NoMatches } from '../NoMatches';
+import { EmptyHistory } from '../EmptyHistory';
 import { StatsHeader } from '../StatsHeader';
 import { GroupRow } from './components/GroupRow';
 
@@ -41,7 +41,7 @@ export const MatchStatsScreen = () => {
       <ResourceView
         resource={matches}
         skeleton={<MatchesSkeleton />}
-        empty={<NoMatches />}
+        empty={<EmptyHistory />}
       >
         {() => (
           <ScrollList

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { ResourceView } from '../../../components/ResourceView';
 import { Segmented } from '../../../components/Segmented';
+import { useCatalogueTable } from '../../../modules/catalogue/hooks';
 import { useMatchList } from '../../../modules/matches/useMatchList';
 import { TabScreen } from '../../shared/TabScreen';
 import { MatchesSkeleton } from '../MatchesSkeleton';
 import { ModeFilter } from '../ModeFilter';
-import { NoMatches } from '../NoMatches';
+import { EmptyHistory } from '../EmptyHistory';
 import { RECENT_MATCH_COUNT } from '../OutcomeStrip';
 import { StatsHeader } from '../StatsHeader';
 import { MATCH_VIEWS, MatchList, type MatchView } from './components/MatchList';
@@ -20,6 +21,9 @@ export const MatchesScreen = () => {
   const [view, setView] = useState<MatchView>('history');
   const { resource, queueId, selectQueue, isLoadingMore, loadMore } =
     useMatchList();
+  // Read alongside the matches, so that the first rows already have their names.
+  useCatalogueTable('maps');
+  useCatalogueTable('agents');
 
   return (
     <TabScreen
@@ -35,7 +39,7 @@ export const MatchesScreen = () => {
       <ResourceView
         resource={resource}
         skeleton={<MatchesSkeleton />}
-        empty={queueId === null ? <NoMatches /> : undefined}
+        empty={queueId === null ? <EmptyHistory /> : undefined}
       >
         {entries => (
           <MatchList

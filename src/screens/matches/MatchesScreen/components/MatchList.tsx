@@ -3,8 +3,9 @@ import { useCallback, useMemo, type PropsWithChildren } from 'react';
 import { ScrollList } from '../../../../components/ScrollList';
 import type { MatchListEntry } from '../../../../modules/matches/types';
 import { groupBy } from '../../../../utils/collections';
+import { getLocalDayStart } from '../../../../utils/time';
+import { DayHeader } from '../../../shared/DayHeader';
 import { MatchRow } from '../../MatchRow';
-import { DayHeader, getDayStart } from './DayHeader';
 import { FailedRow } from './FailedRow';
 import { LoadingRow } from './LoadingRow';
 import { ProgressRow } from './ProgressRow';
@@ -41,7 +42,8 @@ export const MatchList = ({
 }: MatchListProps) => {
   const navigation = useNavigation();
   const items = useMemo(
-    () => [...groupBy(entries, entry => getDayStart(entry.startedAt))].flat(2),
+    () =>
+      [...groupBy(entries, entry => getLocalDayStart(entry.startedAt))].flat(2),
     [entries],
   );
   const openScoreboard = useCallback(

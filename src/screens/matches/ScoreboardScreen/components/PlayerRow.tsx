@@ -1,11 +1,10 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../../components/Avatar';
-import { GradientFill } from '../../../../components/GradientFill';
-import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import type { Match, MatchPlayer } from '../../../../modules/matches/types';
-import { applyAlpha, spacing, useTheme } from '../../../../theme';
+import { spacing } from '../../../../theme';
+import { OwnRowFill } from '../../../shared/OwnRowFill';
+import { PlayerNameLine } from '../../../shared/PlayerNameLine';
 import { columnStyles, PLAYER_ROW_HEIGHT } from '../styles';
 import { usePlayerLabels } from '../usePlayerLabels';
 import { MedalTag } from './MedalTag';
@@ -18,7 +17,6 @@ interface PlayerRowProps {
 }
 
 export const PlayerRow = ({ match, player, position }: PlayerRowProps) => {
-  const { accent, isDark } = useTheme();
   const row = usePlayerLabels(match, player, position);
 
   return (
@@ -28,14 +26,7 @@ export const PlayerRow = ({ match, player, position }: PlayerRowProps) => {
       aria-label={row.accessibleName}
       style={[columnStyles.row, styles.row]}
     >
-      {row.isOwn && (
-        <GradientFill
-          direction="horizontal"
-          colors={[isDark ? 0.26 : 0.12, 0.04].map(alpha =>
-            applyAlpha(accent.from, alpha),
-          )}
-        />
-      )}
+      {row.isOwn && <OwnRowFill />}
       {position !== undefined && (
         <Text
           variant="label"
@@ -53,16 +44,11 @@ export const PlayerRow = ({ match, player, position }: PlayerRowProps) => {
         )}
       </View>
       <View style={columnStyles.name}>
-        <View style={styles.nameLine}>
-          {row.isHidden && <Icon icon={EyeOff} size={14} color="text2" />}
-          <Text
-            variant="label"
-            color={row.isHidden ? 'text2' : 'text'}
-            style={columnStyles.name}
-          >
-            {row.name}
-          </Text>
-        </View>
+        <PlayerNameLine
+          name={row.name}
+          isHidden={row.isHidden}
+          isSelf={false}
+        />
         <View style={styles.medals}>
           {player.medals.map(medal => (
             <MedalTag key={medal} medal={medal} />
@@ -100,7 +86,6 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
   },
   position: { minWidth: 18 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   medals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   figures: { alignItems: 'flex-end' },
 });

@@ -5,7 +5,7 @@ import { usePendingTask } from '../../components/usePendingTask';
 import { invalidateMatches } from '../../modules/matches/api';
 import { useScope } from '../../services/account/context';
 
-export const NoMatches = () => {
+export const EmptyHistory = () => {
   const { t } = useTranslation();
   const scope = useScope();
   const [isLoading, refresh] = usePendingTask(() => invalidateMatches(scope));
