@@ -9,10 +9,13 @@ const username = 'collector';
 const getRows = (page: Page) => page.getByRole('button', { name: /kills \d+/ });
 
 test('acceptance 9: Offline', async ({ app, context, page, standIn }) => {
+  const rifle = page.getByRole('button', { name: /^Rifle,/ });
   await standIn.configureAccount({ username, matchCount: 3 });
   await app.signIn();
   await app.openTab('Matches');
   await expect(getRows(page)).toHaveCount(3);
+  await app.openTab('Loadout');
+  await expect(rifle).toBeVisible();
   await app.launch();
   await expect(page.getByRole('tablist')).toBeVisible();
 
@@ -23,6 +26,12 @@ test('acceptance 9: Offline', async ({ app, context, page, standIn }) => {
   await expect(
     page.getByRole('status').filter({ hasText: 'Offline' }),
   ).toHaveText(/^Offline, last updated \d\d:\d\d$/);
+
+  await app.openTab('Loadout');
+  await rifle.click();
+  await expect(
+    page.getByRole('dialog').getByRole('radio', { name: /free/ }).first(),
+  ).toBeDisabled();
 });
 
 test.describe(() => {

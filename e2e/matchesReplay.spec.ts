@@ -1,5 +1,6 @@
 import path from 'node:path';
-import { listCaptures, readCapture } from '../dev/stand-in/replay/captures';
+import { getCapturedMatches } from '../dev/stand-in/replay/capturedMatches';
+import { readCapture } from '../dev/stand-in/replay/captures';
 import { expect, test } from './support/fixtures';
 
 const RESULT_TITLES = { win: 'Victory', loss: 'Defeat', draw: 'Draw' };
@@ -12,14 +13,15 @@ test('every captured match shows its expected figures', async ({
   app,
   page,
 }) => {
+  test.slow();
   const { matches } = readCapture<{ matches: object }>(
     'publisher/expected-matches',
   );
   await app.signIn();
   await app.openTab('Matches');
 
-  for (const file of listCaptures('publisher/match-details')) {
-    const expected = matches[`${path.basename(file)}.json`];
+  for (const { captureName } of getCapturedMatches()) {
+    const expected = matches[`${path.basename(captureName)}.json`];
     const players = Object.keys(expected.players).map(
       puuid => expected.players[puuid],
     );

@@ -1,6 +1,6 @@
 import type { ListCursor } from './types';
 
-export interface ListPage {
+interface ListPage {
   startIndex: number;
   startTimes: number[];
   isLast: boolean;

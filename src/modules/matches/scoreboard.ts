@@ -11,22 +11,23 @@ const getSortScore = (match: Match, player: MatchPlayer) =>
   0;
 
 /** Best first, by the figure that the game ranks players by. */
+const sortPlayers = (match: Match) =>
+  [...match.players].sort(
+    (first, second) => getSortScore(match, second) - getSortScore(match, first),
+  );
+
 export const listTeamPlayers = (match: Match, teamId: string | undefined) =>
-  match.players
-    .filter(player => player.teamId === teamId)
-    .sort(
-      (first, second) =>
-        getSortScore(match, second) - getSortScore(match, first),
-    );
+  sortPlayers(match).filter(player => player.teamId === teamId);
 
 const listPlacings = (match: Match) =>
-  match.teams
-    .flatMap(team =>
-      listTeamPlayers(match, team.id).map(player => ({
+  sortPlayers(match)
+    .map(player => {
+      const team = match.teams.find(({ id }) => id === player.teamId);
+      return {
         player,
-        position: getPosition(match, team),
-      })),
-    )
+        position: team ? getPosition(match, team) : match.teams.length,
+      };
+    })
     .sort((first, second) => first.position - second.position);
 
 /** The team of `puuid` comes first. For a spectator the teams are named by color. */

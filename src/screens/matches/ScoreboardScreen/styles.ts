@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import type { Match } from '../../../modules/matches/types';
 import { spacing } from '../../../theme';
 
 export const PLAYER_ROW_HEIGHT = 52;
@@ -12,5 +13,9 @@ export const columnStyles = StyleSheet.create({
     paddingRight: 14,
   },
   name: { flex: 1 },
-  score: { minWidth: 40 },
+  combatScore: { minWidth: 40 },
+  totalScore: { minWidth: 60 },
 });
+
+export const getScoreColumnStyle = ({ isRoundBased }: Match) =>
+  isRoundBased ? columnStyles.combatScore : columnStyles.totalScore;

@@ -5,7 +5,11 @@ import type { Match, MatchPlayer } from '../../../../modules/matches/types';
 import { spacing } from '../../../../theme';
 import { OwnRowFill } from '../../../shared/OwnRowFill';
 import { PlayerNameLine } from '../../../shared/PlayerNameLine';
-import { columnStyles, PLAYER_ROW_HEIGHT } from '../styles';
+import {
+  columnStyles,
+  getScoreColumnStyle,
+  PLAYER_ROW_HEIGHT,
+} from '../styles';
 import { usePlayerLabels } from '../usePlayerLabels';
 import { MedalTag } from './MedalTag';
 import { PartyDot } from './PartyDot';
@@ -65,7 +69,7 @@ export const PlayerRow = ({ match, player, position }: PlayerRowProps) => {
           </Text>
         )}
       </View>
-      <View style={[columnStyles.score, styles.figures]}>
+      <View style={[getScoreColumnStyle(match), styles.figures]}>
         <Text variant="title" isTabular>
           {row.score}
         </Text>

@@ -8,7 +8,11 @@ import type {
   ScoreboardSection,
 } from '../../../../modules/matches/types';
 import { spacing, type ColorToken } from '../../../../theme';
-import { columnStyles, PLAYER_ROW_HEIGHT } from '../styles';
+import {
+  columnStyles,
+  getScoreColumnStyle,
+  PLAYER_ROW_HEIGHT,
+} from '../styles';
 import { PlayerRow } from './PlayerRow';
 
 interface TeamSectionProps {
@@ -44,7 +48,7 @@ export const TeamSection = ({ match, section }: TeamSectionProps) => {
           variant="caption"
           color="text2"
           align="right"
-          style={columnStyles.score}
+          style={getScoreColumnStyle(match)}
         >
           {t(match.isRoundBased ? 'matches.acs' : 'matches.score')}
         </Text>
