@@ -134,7 +134,7 @@ test('one poll serves every tab, and stops in the background and offline', async
   // Unlike `context.setOffline`, this leaves the stand-in reachable, so it records a stray poll.
   const setSystemState = state =>
     page.evaluate(({ isOnline = true, visibility = 'visible' }) => {
-      Object.defineProperty(navigator, 'onLine', {
+      Object.defineProperty(Navigator.prototype, 'onLine', {
         value: isOnline,
         configurable: true,
       });
@@ -142,7 +142,7 @@ test('one poll serves every tab, and stops in the background and offline', async
         value: visibility,
         configurable: true,
       });
-      Reflect.get(navigator, 'connection').dispatchEvent(new Event('change'));
+      navigator.connection.dispatchEvent(new Event('change'));
       document.dispatchEvent(new Event('visibilitychange'));
     }, state);
   const expectPollCount = count =>

@@ -6,7 +6,7 @@ import { defineStoredQuery } from '../../services/account/storedQuery';
 import type { AccountScope } from '../../services/account/types';
 import { endpoints } from '../../services/api/endpoints';
 import { getRecoveryDelay } from '../../services/api/queryClient';
-import { actsQuery } from '../seasons/api';
+import { fetchCurrentAct } from '../seasons/api';
 import { leaderboardPageSchema } from './schema';
 import type { LeaderboardPage } from './types';
 
@@ -17,8 +17,7 @@ const fetchPage = async (
   region: Region,
   params: { startIndex: number; query?: string },
 ): Promise<LeaderboardPage> => {
-  const acts = await actsQuery.getFreshValue(scope);
-  const currentAct = acts.find(act => act.isActive);
+  const currentAct = await fetchCurrentAct(scope);
   if (!currentAct) {
     return { entries: [], totalCount: 0, thresholds: [] };
   }

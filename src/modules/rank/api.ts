@@ -3,20 +3,20 @@ import { STALE_TIMES } from '../../config/staleTimes';
 import { defineStoredQuery } from '../../services/account/storedQuery';
 import type { AccountScope } from '../../services/account/types';
 import { endpoints } from '../../services/api/endpoints';
-import { actsQuery } from '../seasons/api';
+import { fetchCurrentAct } from '../seasons/api';
 import { rankHistorySchema } from './schema';
 import { summarizeRank } from './summarizeRank';
 import type { RankInfo } from './types';
 
 export const fetchRank = async (scope: AccountScope, puuid: string) => {
-  const [acts, history] = await Promise.all([
-    actsQuery.getFreshValue(scope),
+  const [currentAct, history] = await Promise.all([
+    fetchCurrentAct(scope),
     scope.request(
       endpoints.rank.player(scope.region, puuid),
       rankHistorySchema,
     ),
   ]);
-  return summarizeRank(history, acts.find(act => act.isActive)?.id);
+  return summarizeRank(history, currentAct?.id);
 };
 
 export const ownRankQuery = defineStoredQuery<RankInfo>({

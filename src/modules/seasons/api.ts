@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { STALE_TIMES } from '../../config/staleTimes';
 import { defineStoredQuery } from '../../services/account/storedQuery';
+import type { AccountScope } from '../../services/account/types';
 import { endpoints } from '../../services/api/endpoints';
+import { findCurrentAct } from './currentAct';
 import { seasonsSchema } from './schema';
 import type { Act } from './types';
 
@@ -21,3 +23,14 @@ export const actsQuery = defineStoredQuery<Act[]>({
   fetchValue: scope =>
     scope.request(endpoints.progress.seasons(scope.region), seasonsSchema),
 });
+
+/** Resolves to undefined between acts. */
+export const fetchCurrentAct = async (scope: AccountScope) => {
+  const { value: acts, fetchedAt } = await scope.queryClient.fetchQuery(
+    actsQuery.getFetchOptions(scope),
+  );
+  return findCurrentAct(acts, {
+    fetchedAt,
+    now: scope.services.clock.getTime(),
+  });
+};

@@ -18,7 +18,7 @@ export const PlayerHero = ({ player }: { player: NamedPlayer }) => {
       {player.isHidden && <Icon icon={EyeOff} />}
       <Text
         role="heading"
-        variant={isNarrow ? 'title' : 'h2'}
+        variant={isNarrow ? 'h3' : 'h2'}
         numberOfLines={1}
         adjustsFontSizeToFit
       >

@@ -8,10 +8,7 @@ import type { LeaderboardEntry } from '../../../../modules/leaderboard/types';
 import { useTierName } from '../../../../modules/rank/hooks';
 import { useScope } from '../../../../services/account/context';
 import { createThemedStyles, radii, spacing } from '../../../../theme';
-import {
-  joinAccessibleName,
-  joinDetails,
-} from '../../../matches/useMatchLabels';
+import { joinAccessibleName } from '../../../matches/useMatchLabels';
 import { OwnRowFill } from '../../../shared/OwnRowFill';
 import { PlayerNameLine } from '../../../shared/PlayerNameLine';
 import { RankBadge } from '../../../shared/RankBadge';
@@ -29,15 +26,14 @@ export const EntryRow = memo(({ entry }: { entry: LeaderboardEntry }) => {
 
   const name = player?.gameName ?? t('common.hidden');
   const rating = t('rank.rr', { rr: formatNumber(rr) });
-  const details = joinDetails(
-    player && `#${player.tag}`,
-    t('rank.leaderboard.wins', { count: winCount }),
-  );
+  const tag = player && `#${player.tag}`;
+  const wins = t('rank.leaderboard.wins', { count: winCount });
   const label = joinAccessibleName(
     formatNumber(position),
     name,
     isSelf && t('lobby.you'),
-    details,
+    tag,
+    wins,
     tierName,
     rating,
   );
@@ -62,13 +58,20 @@ export const EntryRow = memo(({ entry }: { entry: LeaderboardEntry }) => {
       <RankBadge tier={tier} size={36} />
       <View style={styles.text}>
         <PlayerNameLine name={name} isSelf={isSelf} isHidden={!player} />
+        {tag !== null && (
+          <Text variant="caption" color="text2">
+            {tag}
+          </Text>
+        )}
+      </View>
+      <View style={styles.figures}>
+        <Text variant="label" isTabular>
+          {rating}
+        </Text>
         <Text variant="caption" color="text2">
-          {details}
+          {wins}
         </Text>
       </View>
-      <Text variant="label" isTabular>
-        {rating}
-      </Text>
     </Card>
   );
 });
@@ -86,4 +89,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   ownRow: { borderColor: colors.accent },
   position: { minWidth: 32 },
   text: { flex: 1 },
+  figures: { alignItems: 'flex-end' },
 }));
