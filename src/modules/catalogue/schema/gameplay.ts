@@ -15,7 +15,8 @@ import {
   toItem,
 } from './shared';
 
-const ROMAN_NUMERAL_PATTERN = /^[IVX]+$/;
+/** Thai and Japanese, whose scripts start at U+0E00, can attach the numeral without a space. */
+const ROMAN_NUMERAL_PATTERN = /^[\u0e00-\u9fff]*[IVX]+$/;
 
 /** Rank and season names arrive in capitals: `DIAMOND 2`, `ACT III`. */
 const titleCaseSchema = textSchema.transform(text =>
