@@ -11,7 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { useCatalogueTable } from '../../modules/catalogue/hooks';
 import type { Lobby } from '../../modules/lobby/types';
 import { applyAlpha, createThemedStyles, radii, spacing } from '../../theme';
-import { joinDetails } from '../matches/useMatchLabels';
+import { joinDetails } from './matches/useMatchLabels';
 
 export const LiveBannerButton = memo(
   ({ phase, mapId }: Pick<Lobby, 'phase' | 'mapId'>) => {

@@ -11,8 +11,8 @@ import { useLoadout } from '../../../modules/loadout/hooks';
 import { useOwnedIdentityItems } from '../../../modules/loadout/itemHooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { PushedScreen } from '../../shared/PushedScreen';
-import { BANNER_HEIGHT } from '../Banner';
-import { useLoadoutActions } from '../useLoadoutActions';
+import { BANNER_HEIGHT } from '../components/Banner';
+import { useLoadoutActions } from '../hooks/useLoadoutActions';
 import { CardPicker } from './components/CardPicker';
 
 export const PlayerCardsScreen = ({

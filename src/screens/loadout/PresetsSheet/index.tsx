@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../components/Sheet';
 import type { Loadout } from '../../../modules/loadout/types';
 import type { Preset } from '../../../modules/presets/types';
-import { useLoadoutActions } from '../useLoadoutActions';
+import { useLoadoutActions } from '../hooks/useLoadoutActions';
 import { EditPresetSheet } from './components/EditPresetSheet';
 import { NewPresetField } from './components/NewPresetField';
 import { PresetList } from './components/PresetList';

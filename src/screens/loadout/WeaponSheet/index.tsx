@@ -12,7 +12,7 @@ import type {
   GunTables,
   Loadout,
 } from '../../../modules/loadout/types';
-import { useGunDescription } from '../useGunDescription';
+import { useGunDescription } from '../hooks/useGunDescription';
 import { GunPreview } from './components/GunPreview';
 import { OptionPicker } from './components/OptionPicker';
 import { PickerActions } from './components/PickerActions';

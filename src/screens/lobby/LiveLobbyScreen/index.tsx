@@ -4,7 +4,7 @@ import { Screen } from '../../../components/Screen';
 import { SkeletonGrid } from '../../../components/SkeletonGrid';
 import { useLobby } from '../../../modules/lobby/hooks';
 import { PushedScreen } from '../../shared/PushedScreen';
-import { NoLobbyCard } from '../NoLobbyCard';
+import { NoLobbyCard } from '../components/NoLobbyCard';
 import { LobbyHeader } from './components/LobbyHeader';
 import { Roster } from './components/Roster';
 

@@ -4,7 +4,7 @@ import { SkeletonGrid } from '../../../components/SkeletonGrid';
 import { useLobby } from '../../../modules/lobby/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { PushedScreen } from '../../shared/PushedScreen';
-import { NoLobbyCard } from '../NoLobbyCard';
+import { NoLobbyCard } from '../components/NoLobbyCard';
 import { PlayerSummary } from './components/PlayerSummary';
 
 export const PlayerSummaryScreen = ({

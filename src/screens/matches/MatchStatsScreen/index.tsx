@@ -10,10 +10,10 @@ import {
 } from '../../../modules/matches/stats';
 import { useStoredMatches } from '../../../modules/matches/useMatchList';
 import { PushedScreen } from '../../shared/PushedScreen';
-import { MatchesSkeleton } from '../MatchesSkeleton';
-import { ModeFilter } from '../ModeFilter';
-import { EmptyHistory } from '../EmptyHistory';
-import { StatsHeader } from '../StatsHeader';
+import { MatchesSkeleton } from '../components/MatchesSkeleton';
+import { ModeFilter } from '../components/ModeFilter';
+import { EmptyHistory } from '../components/EmptyHistory';
+import { StatsHeader } from '../components/StatsHeader';
 import { GroupRow } from './components/GroupRow';
 
 const WHOLE_ARCHIVE = { queueId: null, count: Infinity };

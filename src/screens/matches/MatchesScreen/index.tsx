@@ -8,11 +8,11 @@ import { Segmented } from '../../../components/Segmented';
 import { useCatalogueTable } from '../../../modules/catalogue/hooks';
 import { useMatchList } from '../../../modules/matches/useMatchList';
 import { TabScreen } from '../../shared/TabScreen';
-import { MatchesSkeleton } from '../MatchesSkeleton';
-import { ModeFilter } from '../ModeFilter';
-import { EmptyHistory } from '../EmptyHistory';
-import { RECENT_MATCH_COUNT } from '../OutcomeStrip';
-import { StatsHeader } from '../StatsHeader';
+import { MatchesSkeleton } from '../components/MatchesSkeleton';
+import { ModeFilter } from '../components/ModeFilter';
+import { EmptyHistory } from '../components/EmptyHistory';
+import { RECENT_MATCH_COUNT } from '../../shared/matches/OutcomeStrip';
+import { StatsHeader } from '../components/StatsHeader';
 import { MATCH_VIEWS, MatchList, type MatchView } from './components/MatchList';
 
 export const MatchesScreen = () => {

@@ -8,7 +8,7 @@ import {
   joinAccessibleName,
   NO_VALUE,
   useMatchLabels,
-} from '../useMatchLabels';
+} from '../../shared/matches/useMatchLabels';
 import { getPartyLetter } from './components/PartyDot';
 
 /** Until a player's name has been looked up, the row shows the agent's name. */

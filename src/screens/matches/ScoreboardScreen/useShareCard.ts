@@ -16,7 +16,10 @@ import {
   UNRANKED_TIER,
 } from '../../../modules/rank/tiers';
 import { useScope } from '../../../services/account/context';
-import { joinDetails, useMatchLabels } from '../useMatchLabels';
+import {
+  joinDetails,
+  useMatchLabels,
+} from '../../shared/matches/useMatchLabels';
 
 export const useShareCard = ({ match, rating }: ArchiveEntry) => {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { useCatalogueTable } from '../../../modules/catalogue/hooks';
 import { useIsOwned } from '../../../modules/inventory/hooks';
 import type { ShopItem } from '../../../modules/shop/types';
 import { spacing, useTheme } from '../../../theme';
-import { OwnedTag } from './OwnedTag';
+import { OwnedTag } from '../../shared/OwnedTag';
 
 interface ItemPreviewSheetProps {
   item: ShopItem;

@@ -9,7 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { useFormatter } from '../../../i18n/format';
 import type { NightMarketOffer, Offer } from '../../../modules/shop/types';
-import { OwnedTag } from './OwnedTag';
+import { OwnedTag } from '../../shared/OwnedTag';
 import { SalePrice } from './SalePrice';
 import { WishlistTag } from './WishlistTag';
 import { WishlistStar } from './WishlistStar';

@@ -5,7 +5,7 @@ import { Text } from '../../../../components/Text';
 import { useFormatter } from '../../../../i18n/format';
 import type { PremierSeason } from '../../../../modules/premier/types';
 import { spacing } from '../../../../theme';
-import { OutcomeStrip } from '../../../matches/OutcomeStrip';
+import { OutcomeStrip } from '../../../shared/matches/OutcomeStrip';
 import { premierStyles } from '../styles';
 
 export const SeasonRecord = ({ season }: { season: PremierSeason }) => {

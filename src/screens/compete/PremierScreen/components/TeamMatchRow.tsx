@@ -5,7 +5,7 @@ import { Text } from '../../../../components/Text';
 import { useFormatter } from '../../../../i18n/format';
 import { useOpponentName } from '../../../../modules/premier/hooks';
 import type { PremierMatch } from '../../../../modules/premier/types';
-import { MatchRowFrame } from '../../../matches/MatchRowFrame';
+import { MatchRowFrame } from '../../../shared/matches/MatchRowFrame';
 import { premierStyles } from '../styles';
 import { TeamCrest } from './TeamCrest';
 import { useFormatPoints } from './useFormatPoints';

@@ -3,7 +3,7 @@ import { Glass } from '../../../../components/Glass';
 import { Icon } from '../../../../components/Icon';
 import { Picture } from '../../../../components/Picture';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
-import type { GunDescription } from '../../useGunDescription';
+import type { GunDescription } from '../../hooks/useGunDescription';
 import { styles } from '../styles';
 
 export const CharmSlot = ({ charm }: Pick<GunDescription, 'charm'>) => {

@@ -7,8 +7,8 @@ import { Button } from '../../../../components/Button';
 import { IconButton } from '../../../../components/IconButton';
 import { Sheet } from '../../../../components/Sheet';
 import type { Loadout } from '../../../../modules/loadout/types';
-import { Banner } from '../../Banner';
-import { useLoadoutActions } from '../../useLoadoutActions';
+import { Banner } from '../../components/Banner';
+import { useLoadoutActions } from '../../hooks/useLoadoutActions';
 import { TitlePicker } from './TitlePicker';
 
 export const IdentityBanner = ({

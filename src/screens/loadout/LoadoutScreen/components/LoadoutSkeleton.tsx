@@ -1,6 +1,6 @@
 import { Skeleton } from '../../../../components/Skeleton';
 import { SkeletonGrid } from '../../../../components/SkeletonGrid';
-import { BANNER_HEIGHT } from '../../Banner';
+import { BANNER_HEIGHT } from '../../components/Banner';
 import { WEAPON_CARD_HEIGHT } from '../styles';
 
 export const LoadoutSkeleton = () => (

@@ -10,7 +10,7 @@ import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { BLANK_TITLE_ID } from '../../../../modules/loadout/defaultItems';
 import { useOwnedIdentityItems } from '../../../../modules/loadout/itemHooks';
 import { NoMatches } from '../../../shared/itemGrid/NoMatches';
-import { usePickerItems } from '../../usePickerItems';
+import { usePickerItems } from '../../hooks/usePickerItems';
 
 interface TitlePickerProps {
   equippedId: string;

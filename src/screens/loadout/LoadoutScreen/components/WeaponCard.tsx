@@ -9,7 +9,7 @@ import { useRarityName } from '../../../../components/useRarityName';
 import { canHoldCharm } from '../../../../modules/loadout/charms';
 import type { Gun, GunTables } from '../../../../modules/loadout/types';
 import { removeWeaponName } from '../../../../modules/skins/names';
-import { useGunDescription } from '../../useGunDescription';
+import { useGunDescription } from '../../hooks/useGunDescription';
 import { styles } from '../styles';
 import { CharmSlot } from './CharmSlot';
 

@@ -3,7 +3,7 @@ import { SectionHeader } from '../../../../components/SectionHeader';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useUndoChange } from '../../../../modules/loadout/hooks';
 import type { Loadout } from '../../../../modules/loadout/types';
-import { UndoButton } from '../../UndoButton';
+import { UndoButton } from '../../components/UndoButton';
 import { styles } from '../styles';
 
 export const WeaponsHeader = ({ loadout }: { loadout: Loadout }) => {

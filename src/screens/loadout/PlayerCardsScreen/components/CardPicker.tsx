@@ -6,9 +6,9 @@ import { SearchField } from '../../../../components/SearchField';
 import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import type { CatalogueItem } from '../../../../modules/catalogue/types';
 import type { Loadout } from '../../../../modules/loadout/types';
-import { Banner } from '../../Banner';
+import { Banner } from '../../components/Banner';
 import { NoMatches } from '../../../shared/itemGrid/NoMatches';
-import { usePickerItems } from '../../usePickerItems';
+import { usePickerItems } from '../../hooks/usePickerItems';
 import { useStyles } from '../styles';
 import { CardTile } from './CardTile';
 

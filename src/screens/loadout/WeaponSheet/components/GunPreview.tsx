@@ -3,7 +3,7 @@ import { Glow } from '../../../../components/Glow';
 import { Picture } from '../../../../components/Picture';
 import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import { useTheme } from '../../../../theme';
-import type { GunDescription } from '../../useGunDescription';
+import type { GunDescription } from '../../hooks/useGunDescription';
 import { styles } from '../styles';
 
 export const GunPreview = ({ imageUrl, charm }: GunDescription) => {

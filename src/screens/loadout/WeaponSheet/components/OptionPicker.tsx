@@ -17,9 +17,9 @@ import type {
   Ownership,
 } from '../../../../modules/loadout/types';
 import { NoMatches } from '../../../shared/itemGrid/NoMatches';
-import type { GunDescription } from '../../useGunDescription';
-import { useLoadoutActions } from '../../useLoadoutActions';
-import { usePickerItems } from '../../usePickerItems';
+import type { GunDescription } from '../../hooks/useGunDescription';
+import { useLoadoutActions } from '../../hooks/useLoadoutActions';
+import { usePickerItems } from '../../hooks/usePickerItems';
 import { GunPreview } from './GunPreview';
 import { OptionTile } from './OptionTile';
 import { PickerToolbar } from './PickerToolbar';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import type { Gun, GunSlot } from '../../../../modules/loadout/types';
-import { useLoadoutActions } from '../../useLoadoutActions';
+import { useLoadoutActions } from '../../hooks/useLoadoutActions';
 import { styles } from '../styles';
 
 interface PickerActionsProps {

@@ -9,7 +9,7 @@ import { Text } from '../../../../components/Text';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useIsSaving, useUndoChange } from '../../../../modules/loadout/hooks';
 import type { Loadout } from '../../../../modules/loadout/types';
-import { UndoButton } from '../../UndoButton';
+import { UndoButton } from '../../components/UndoButton';
 import { styles } from '../styles';
 
 const STATUSES = {

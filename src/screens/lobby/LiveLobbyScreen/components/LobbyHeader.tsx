@@ -6,7 +6,7 @@ import { Tag } from '../../../../components/Tag';
 import { useCatalogueTable } from '../../../../modules/catalogue/hooks';
 import type { Lobby } from '../../../../modules/lobby/types';
 import { useQueueName } from '../../../../modules/matches/hooks';
-import { joinDetails } from '../../../matches/useMatchLabels';
+import { joinDetails } from '../../../shared/matches/useMatchLabels';
 
 export const LobbyHeader = ({ lobby }: { lobby: Lobby }) => {
   const { t } = useTranslation();

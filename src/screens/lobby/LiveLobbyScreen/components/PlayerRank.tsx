@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../components/Text';
 import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import { useTierName } from '../../../../modules/rank/hooks';
-import { RankBadge } from '../../../shared/RankBadge';
+import { RankBadge } from '../../../shared/rank/RankBadge';
 
 export const PlayerRank = ({ tier }: { tier: number }) => {
   const isNarrow = useIsNarrowScreen();

@@ -10,7 +10,7 @@ import type { RosterPlayer } from '../../../../modules/lobby/types';
 import { spacing } from '../../../../theme';
 import { OwnRowFill } from '../../../shared/OwnRowFill';
 import { PlayerNameLine } from '../../../shared/PlayerNameLine';
-import { usePlayerLabels } from '../../usePlayerLabels';
+import { usePlayerLabels } from '../../hooks/usePlayerLabels';
 import { PlayerRank } from './PlayerRank';
 
 export const PlayerRow = ({ player }: { player: RosterPlayer }) => {

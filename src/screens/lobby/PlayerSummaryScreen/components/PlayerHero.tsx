@@ -5,7 +5,7 @@ import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import type { NamedPlayer } from '../../../../modules/lobby/types';
-import { usePlayerLabels } from '../../usePlayerLabels';
+import { usePlayerLabels } from '../../hooks/usePlayerLabels';
 
 export const PlayerHero = ({ player }: { player: NamedPlayer }) => {
   const { agent, title, subtitle } = usePlayerLabels(player);

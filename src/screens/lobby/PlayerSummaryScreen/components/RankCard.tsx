@@ -4,9 +4,9 @@ import { SectionHeader } from '../../../../components/SectionHeader';
 import { useTierName } from '../../../../modules/rank/hooks';
 import type { RankInfo } from '../../../../modules/rank/types';
 import { spacing } from '../../../../theme';
-import { PeakRank } from '../../../rank/PeakRank';
-import { useRankStatus } from '../../../rank/useRankStatus';
-import { RankBadge } from '../../../shared/RankBadge';
+import { PeakRank } from '../../../shared/rank/PeakRank';
+import { useRankStatus } from '../../../shared/rank/useRankStatus';
+import { RankBadge } from '../../../shared/rank/RankBadge';
 
 export const RankCard = ({ rank }: { rank: RankInfo }) => {
   const tierName = useTierName(rank.tier);

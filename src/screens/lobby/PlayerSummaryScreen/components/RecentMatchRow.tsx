@@ -5,8 +5,8 @@ import { Skeleton } from '../../../../components/Skeleton';
 import { SkeletonGroup } from '../../../../components/SkeletonGroup';
 import { useRecoveryAction } from '../../../../components/useRecoveryAction';
 import { usePlayerMatch } from '../../../../modules/lobby/playerHooks';
-import { MatchRow } from '../../../matches/MatchRow';
-import { MATCH_ROW_HEIGHT } from '../../../matches/MatchRowFrame';
+import { MatchRow } from '../../../shared/matches/MatchRow';
+import { MATCH_ROW_HEIGHT } from '../../../shared/matches/MatchRowFrame';
 
 interface RecentMatchRowProps {
   matchId: string;

@@ -9,7 +9,7 @@ import type { Resource } from '../../../../hooks/types';
 import { RECENT_MATCH_COUNT } from '../../../../modules/lobby/queries';
 import type { NamedPlayer } from '../../../../modules/lobby/types';
 import type { HistoryEntry } from '../../../../modules/matches/types';
-import { MATCH_ROW_HEIGHT } from '../../../matches/MatchRowFrame';
+import { MATCH_ROW_HEIGHT } from '../../../shared/matches/MatchRowFrame';
 import { RecentMatchRow } from './RecentMatchRow';
 
 interface RecentMatchesProps {

@@ -14,7 +14,7 @@ import {
   joinAccessibleName,
   joinDetails,
   useMatchLabels,
-} from '../../useMatchLabels';
+} from '../../../shared/matches/useMatchLabels';
 
 interface GroupRowProps {
   field: GroupField;

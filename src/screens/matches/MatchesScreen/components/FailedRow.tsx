@@ -9,8 +9,8 @@ import { useQueueName } from '../../../../modules/matches/hooks';
 import { archivePendingMatch } from '../../../../modules/matches/pendingMatches';
 import { useScope } from '../../../../services/account/context';
 import { spacing } from '../../../../theme';
-import { MatchRowFrame } from '../../MatchRowFrame';
-import { joinAccessibleName } from '../../useMatchLabels';
+import { MatchRowFrame } from '../../../shared/matches/MatchRowFrame';
+import { joinAccessibleName } from '../../../shared/matches/useMatchLabels';
 import { LoadingRow } from './LoadingRow';
 
 interface FailedRowProps {

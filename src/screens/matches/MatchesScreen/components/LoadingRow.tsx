@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Skeleton } from '../../../../components/Skeleton';
 import { SkeletonGroup } from '../../../../components/SkeletonGroup';
-import { MATCH_ROW_HEIGHT } from '../../MatchRowFrame';
+import { MATCH_ROW_HEIGHT } from '../../../shared/matches/MatchRowFrame';
 
 export const LoadingRow = memo(() => (
   <SkeletonGroup>

@@ -5,7 +5,7 @@ import type { MatchListEntry } from '../../../../modules/matches/types';
 import { groupBy } from '../../../../utils/collections';
 import { getLocalDayStart } from '../../../../utils/time';
 import { DayHeader } from '../../../shared/DayHeader';
-import { MatchRow } from '../../MatchRow';
+import { MatchRow } from '../../../shared/matches/MatchRow';
 import { FailedRow } from './FailedRow';
 import { LoadingRow } from './LoadingRow';
 import { ProgressRow } from './ProgressRow';

@@ -16,14 +16,14 @@ import type {
 } from '../../../../modules/matches/types';
 import { useTierName } from '../../../../modules/rank/hooks';
 import { UNRANKED_TIER } from '../../../../modules/rank/tiers';
-import { RankBadge } from '../../../shared/RankBadge';
-import { MatchRowFrame } from '../../MatchRowFrame';
+import { RankBadge } from '../../../shared/rank/RankBadge';
+import { MatchRowFrame } from '../../../shared/matches/MatchRowFrame';
 import {
   getRatingColor,
   joinAccessibleName,
   joinDetails,
   useMatchLabels,
-} from '../../useMatchLabels';
+} from '../../../shared/matches/useMatchLabels';
 
 interface ProgressRowProps {
   summary: MatchSummary;

@@ -8,7 +8,7 @@ import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import type { Match, MatchPlayer } from '../../../../modules/matches/types';
 import { applyAlpha, createThemedStyles } from '../../../../theme';
-import { joinAccessibleName } from '../../useMatchLabels';
+import { joinAccessibleName } from '../../../shared/matches/useMatchLabels';
 import { MEDAL_ICONS } from './MedalTag';
 
 interface RoundCellProps {

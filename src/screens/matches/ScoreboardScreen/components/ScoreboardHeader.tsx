@@ -17,7 +17,7 @@ import {
   getRatingColor,
   joinDetails,
   useMatchLabels,
-} from '../../useMatchLabels';
+} from '../../../shared/matches/useMatchLabels';
 import { ShareButton } from './ShareButton';
 
 interface ScoreboardHeaderProps {

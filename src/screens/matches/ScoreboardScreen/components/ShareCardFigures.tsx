@@ -8,7 +8,11 @@ import {
   spacing,
   type ColorToken,
 } from '../../../../theme';
-import { getRatingColor, NO_VALUE, useMatchLabels } from '../../useMatchLabels';
+import {
+  getRatingColor,
+  NO_VALUE,
+  useMatchLabels,
+} from '../../../shared/matches/useMatchLabels';
 import type { ShareCardContent } from '../useShareCard';
 import { ShareCardText } from './ShareCardText';
 

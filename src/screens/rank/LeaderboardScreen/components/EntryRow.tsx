@@ -8,10 +8,10 @@ import type { LeaderboardEntry } from '../../../../modules/leaderboard/types';
 import { useTierName } from '../../../../modules/rank/hooks';
 import { useScope } from '../../../../services/account/context';
 import { createThemedStyles, radii, spacing } from '../../../../theme';
-import { joinAccessibleName } from '../../../matches/useMatchLabels';
+import { joinAccessibleName } from '../../../shared/matches/useMatchLabels';
 import { OwnRowFill } from '../../../shared/OwnRowFill';
 import { PlayerNameLine } from '../../../shared/PlayerNameLine';
-import { RankBadge } from '../../../shared/RankBadge';
+import { RankBadge } from '../../../shared/rank/RankBadge';
 
 const PODIUM_SIZE = 3;
 

@@ -12,8 +12,8 @@ import {
 } from '../../../../modules/rank/calculator';
 import { useTierName } from '../../../../modules/rank/hooks';
 import { spacing } from '../../../../theme';
-import { NO_VALUE } from '../../../matches/useMatchLabels';
-import { RankBadge } from '../../../shared/RankBadge';
+import { NO_VALUE } from '../../../shared/matches/useMatchLabels';
+import { RankBadge } from '../../../shared/rank/RankBadge';
 import { GainField } from './GainField';
 
 interface CalculatorProps {

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../components/Text';
 import { useTierName } from '../../../../modules/rank/hooks';
 import type { RankInfo } from '../../../../modules/rank/types';
-import { RankBadge } from '../../../shared/RankBadge';
-import { PeakRank } from '../../PeakRank';
+import { RankBadge } from '../../../shared/rank/RankBadge';
+import { PeakRank } from '../../../shared/rank/PeakRank';
 
 export const RankHero = ({ rank }: { rank: RankInfo }) => {
   const tierName = useTierName(rank.tier);

@@ -7,7 +7,7 @@ import { useTierName } from '../../../../modules/rank/hooks';
 import type { RankInfo } from '../../../../modules/rank/types';
 import { useRankGoal } from '../../../../modules/rank/useRankGoal';
 import { spacing } from '../../../../theme';
-import { useRankStatus } from '../../useRankStatus';
+import { useRankStatus } from '../../../shared/rank/useRankStatus';
 
 export const RatingBar = ({ rank }: { rank: RankInfo }) => {
   const { t } = useTranslation();

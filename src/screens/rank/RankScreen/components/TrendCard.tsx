@@ -17,7 +17,7 @@ import { spacing } from '../../../../theme';
 import {
   getRatingColor,
   useMatchLabels,
-} from '../../../matches/useMatchLabels';
+} from '../../../shared/matches/useMatchLabels';
 import { RatingChart } from './RatingChart';
 
 export const TrendCard = ({

@@ -9,7 +9,7 @@ import { useIsWishlisted } from '../../../../modules/wishlist/hooks';
 import { spacing } from '../../../../theme';
 import { ItemPicture } from '../../components/ItemPicture';
 import { OFFER_CARD_HEIGHT, OfferFace } from '../../components/OfferFace';
-import { OwnedTag } from '../../components/OwnedTag';
+import { OwnedTag } from '../../../shared/OwnedTag';
 import { SalePrice } from '../../components/SalePrice';
 
 interface BundleItemCardProps {

@@ -10,7 +10,7 @@ import { listLockedIds } from '../../../../modules/skins/ownership';
 import { getInitialPick, resolvePick } from '../../../../modules/skins/pick';
 import type { SkinListing, SkinPick } from '../../../../modules/skins/types';
 import { getRarityColors, spacing, useTheme } from '../../../../theme';
-import { EquipButton } from '../../../loadout/EquipButton';
+import { EquipButton } from '../../../loadout/components/EquipButton';
 import { PushedScreen } from '../../../shared/PushedScreen';
 import { SkinActions } from './SkinActions';
 import { SkinArt } from './SkinArt';

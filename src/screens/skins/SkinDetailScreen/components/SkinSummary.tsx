@@ -8,9 +8,9 @@ import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import { useSkinSightings } from '../../../../modules/history/hooks';
 import type { SkinListing } from '../../../../modules/skins/types';
 import { createThemedStyles, spacing } from '../../../../theme';
-import { OwnedTag } from '../../../shop/components/OwnedTag';
+import { OwnedTag } from '../../../shared/OwnedTag';
 import { SkinPriceLabel } from '../../components/SkinPriceLabel';
-import { useSightingText } from '../../useSightingText';
+import { useSightingText } from '../../hooks/useSightingText';
 
 interface SkinSummaryProps {
   skin: SkinListing;

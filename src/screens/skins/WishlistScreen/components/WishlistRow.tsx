@@ -10,9 +10,9 @@ import { Touchable } from '../../../../components/Touchable';
 import type { SkinSighting } from '../../../../modules/history/types';
 import type { WishlistEntry } from '../../../../modules/wishlist/types';
 import { spacing } from '../../../../theme';
-import { OwnedTag } from '../../../shop/components/OwnedTag';
+import { OwnedTag } from '../../../shared/OwnedTag';
 import { SkinPriceLabel } from '../../components/SkinPriceLabel';
-import { useSightingText } from '../../useSightingText';
+import { useSightingText } from '../../hooks/useSightingText';
 import { RemoveButton } from './RemoveButton';
 
 interface WishlistRowProps {

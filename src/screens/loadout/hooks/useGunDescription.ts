@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useCatalogueTable } from '../../modules/catalogue/hooks';
-import type { Gun, GunTables } from '../../modules/loadout/types';
+import { useCatalogueTable } from '../../../modules/catalogue/hooks';
+import type { Gun, GunTables } from '../../../modules/loadout/types';
 
 /** The names and pictures of what is on `gun`, with placeholders for ids that the catalogue lacks. */
 export const useGunDescription = (gun: Gun, tables: GunTables) => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../i18n/format';
-import type { MatchSummary, PlayerStats } from '../../modules/matches/types';
+import { useFormatter } from '../../../i18n/format';
+import type { MatchSummary, PlayerStats } from '../../../modules/matches/types';
 
 /** Shown in place of a figure that does not exist. */
 export const NO_VALUE = '–';

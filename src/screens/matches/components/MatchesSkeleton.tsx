@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Skeleton } from '../../components/Skeleton';
-import { SkeletonGrid } from '../../components/SkeletonGrid';
-import { MIN_TARGET_SIZE, radii, spacing } from '../../theme';
-import { MATCH_ROW_HEIGHT } from './MatchRowFrame';
+import { Skeleton } from '../../../components/Skeleton';
+import { SkeletonGrid } from '../../../components/SkeletonGrid';
+import { MIN_TARGET_SIZE, radii, spacing } from '../../../theme';
+import { MATCH_ROW_HEIGHT } from '../../shared/matches/MatchRowFrame';
 
 export const MatchesSkeleton = () => (
   <>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../i18n/format';
-import type { SkinSighting } from '../../modules/history/types';
-import type { SkinListing } from '../../modules/skins/types';
+import { useFormatter } from '../../../i18n/format';
+import type { SkinSighting } from '../../../modules/history/types';
+import type { SkinListing } from '../../../modules/skins/types';
 
 /** When `skin` was last in the player's shop; empty until `sightings` has loaded. */
 export const useSightingText = (

@@ -1,16 +1,16 @@
 import Check from 'lucide-react-native/icons/check';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { showFailureToast } from '../../components/toast';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useCatalogueTable } from '../../modules/catalogue/hooks';
-import { includesChange } from '../../modules/loadout/changes';
-import { useIsSaving, useLoadout } from '../../modules/loadout/hooks';
-import { useOwnership } from '../../modules/loadout/itemHooks';
-import { getSkinAvailability } from '../../modules/loadout/ownership';
-import type { EquippedSkin, Gun } from '../../modules/loadout/types';
-import { useLoadoutActions } from './useLoadoutActions';
+import { Button } from '../../../components/Button';
+import { showFailureToast } from '../../../components/toast';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useCatalogueTable } from '../../../modules/catalogue/hooks';
+import { includesChange } from '../../../modules/loadout/changes';
+import { useIsSaving, useLoadout } from '../../../modules/loadout/hooks';
+import { useOwnership } from '../../../modules/loadout/itemHooks';
+import { getSkinAvailability } from '../../../modules/loadout/ownership';
+import type { EquippedSkin, Gun } from '../../../modules/loadout/types';
+import { useLoadoutActions } from '../hooks/useLoadoutActions';
 
 type SkinChange = Pick<Gun, 'weaponId' | 'skin'>;
 

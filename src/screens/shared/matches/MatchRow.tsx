@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Picture } from '../../components/Picture';
-import { Text } from '../../components/Text';
-import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
-import { useCatalogueTable } from '../../modules/catalogue/hooks';
-import { useQueueName } from '../../modules/matches/hooks';
-import type { MatchSummary } from '../../modules/matches/types';
-import { createThemedStyles, radii } from '../../theme';
+import { Picture } from '../../../components/Picture';
+import { Text } from '../../../components/Text';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
+import { useCatalogueTable } from '../../../modules/catalogue/hooks';
+import { useQueueName } from '../../../modules/matches/hooks';
+import type { MatchSummary } from '../../../modules/matches/types';
+import { createThemedStyles, radii } from '../../../theme';
 import { MatchRowFrame } from './MatchRowFrame';
 import {
   getRatingColor,

@@ -1,6 +1,6 @@
 import Shield from 'lucide-react-native/icons/shield';
-import { Picture } from '../../components/Picture';
-import { useTier } from '../../modules/rank/hooks';
+import { Picture } from '../../../components/Picture';
+import { useTier } from '../../../modules/rank/hooks';
 
 interface RankBadgeProps {
   tier: number;

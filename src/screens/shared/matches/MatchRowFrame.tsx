@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { GradientFill } from '../../components/GradientFill';
-import { Touchable } from '../../components/Touchable';
+import { GradientFill } from '../../../components/GradientFill';
+import { Touchable } from '../../../components/Touchable';
 import {
   applyAlpha,
   createThemedStyles,
@@ -9,7 +9,7 @@ import {
   spacing,
   useTheme,
   type ColorToken,
-} from '../../theme';
+} from '../../../theme';
 
 interface MatchRowFrameProps extends PropsWithChildren {
   /** The accessible name. */

@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ProgressRing } from '../../components/ProgressRing';
-import { Text } from '../../components/Text';
-import { useFormatter } from '../../i18n/format';
-import { calculateStats } from '../../modules/matches/stats';
-import type { MatchSummary } from '../../modules/matches/types';
-import { spacing } from '../../theme';
-import { OutcomeStrip } from './OutcomeStrip';
-import { NO_VALUE, useMatchLabels } from './useMatchLabels';
+import { ProgressRing } from '../../../components/ProgressRing';
+import { Text } from '../../../components/Text';
+import { useFormatter } from '../../../i18n/format';
+import { calculateStats } from '../../../modules/matches/stats';
+import type { MatchSummary } from '../../../modules/matches/types';
+import { spacing } from '../../../theme';
+import { OutcomeStrip } from '../../shared/matches/OutcomeStrip';
+import { NO_VALUE, useMatchLabels } from '../../shared/matches/useMatchLabels';
 
 interface StatsHeaderProps {
   /** Newest first. */

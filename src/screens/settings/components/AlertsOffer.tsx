@@ -2,11 +2,11 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { showFailureToast, showToast } from '../../components/toast';
-import { useShouldOfferAlerts } from '../../modules/alerts/hooks';
-import { disableAlert, enableAlert } from '../../modules/alerts/settings';
-import { useServices } from '../../services/context';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { showFailureToast, showToast } from '../../../components/toast';
+import { useShouldOfferAlerts } from '../../../modules/alerts/hooks';
+import { disableAlert, enableAlert } from '../../../modules/alerts/settings';
+import { useServices } from '../../../services/context';
 
 /** Offers wishlist alerts once, at the first wishlisted skin. */
 export const AlertsOffer = () => {

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { createSearch } from '../../utils/search';
+import { createSearch } from '../../../utils/search';
 
 /**
  * The items whose name matches `query`. Those that were equipped on mount come first, so a

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
-import { ScrollContent } from '../../components/ScrollContent';
-import { StateCard } from '../../components/StateCard';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { StateCard } from '../../../components/StateCard';
 
 export const NoLobbyCard = () => {
   const { t } = useTranslation();

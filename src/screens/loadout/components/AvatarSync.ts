@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { useActiveAccount } from '../../modules/accounts/hooks';
-import { useCatalogueEdition } from '../../modules/catalogue/hooks';
-import { loadoutQuery } from '../../modules/loadout/api';
-import { updateAvatar } from '../../modules/loadout/avatar';
-import { useScope } from '../../services/account/context';
-import { getShopStore } from '../../store/shop.store';
-import { ignoreError } from '../../utils/promises';
+import { useActiveAccount } from '../../../modules/accounts/hooks';
+import { useCatalogueEdition } from '../../../modules/catalogue/hooks';
+import { loadoutQuery } from '../../../modules/loadout/api';
+import { updateAvatar } from '../../../modules/loadout/avatar';
+import { useScope } from '../../../services/account/context';
+import { getShopStore } from '../../../store/shop.store';
+import { ignoreError } from '../../../utils/promises';
 
 /**
  * Keeps the account's avatar equal to its player card. It only observes the loadout, except that

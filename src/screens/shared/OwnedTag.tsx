@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { Tag } from '../../../components/Tag';
-import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
+import { Tag } from '../../components/Tag';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 
 export const OwnedTag = () => {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import type { Outcome } from '../../modules/matches/types';
-import { useTheme } from '../../theme';
+import type { Outcome } from '../../../modules/matches/types';
+import { useTheme } from '../../../theme';
 
 export const RECENT_MATCH_COUNT = 20;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useCatalogueTable } from '../../modules/catalogue/hooks';
-import type { NamedPlayer } from '../../modules/lobby/types';
-import { joinDetails } from '../matches/useMatchLabels';
+import { useCatalogueTable } from '../../../modules/catalogue/hooks';
+import type { NamedPlayer } from '../../../modules/lobby/types';
+import { joinDetails } from '../../shared/matches/useMatchLabels';
 
 /** A name that is not loaded yet shows as the agent's, so that it is not mistaken for a hidden one. */
 export const usePlayerLabels = (player: NamedPlayer) => {

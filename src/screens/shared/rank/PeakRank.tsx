@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
-import { useCatalogueTable } from '../../modules/catalogue/hooks';
-import { useTierName } from '../../modules/rank/hooks';
-import type { RankInfo } from '../../modules/rank/types';
+import { Text } from '../../../components/Text';
+import { useCatalogueTable } from '../../../modules/catalogue/hooks';
+import { useTierName } from '../../../modules/rank/hooks';
+import type { RankInfo } from '../../../modules/rank/types';
 import { joinDetails } from '../matches/useMatchLabels';
-import { RankBadge } from '../shared/RankBadge';
+import { RankBadge } from './RankBadge';
 
 /** Renders nothing for a player who has never been ranked. */
 export const PeakRank = ({ rank }: { rank: RankInfo }) => {

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ChipRow } from '../../components/ChipRow';
-import { usePlayedQueueIds, useQueueName } from '../../modules/matches/hooks';
+import { ChipRow } from '../../../components/ChipRow';
+import {
+  usePlayedQueueIds,
+  useQueueName,
+} from '../../../modules/matches/hooks';
 
 interface ModeFilterProps {
   /** Null selects every mode. */

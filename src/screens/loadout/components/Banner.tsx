@@ -1,14 +1,14 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GradientFill } from '../../components/GradientFill';
-import { OverArt } from '../../components/OverArt';
-import { Picture } from '../../components/Picture';
-import { Text } from '../../components/Text';
-import { useActiveAccount } from '../../modules/accounts/hooks';
-import { useCatalogueTable } from '../../modules/catalogue/hooks';
-import { useAccountLevel } from '../../modules/players/hooks';
-import { applyAlpha, fixedColors, radii, spacing } from '../../theme';
+import { GradientFill } from '../../../components/GradientFill';
+import { OverArt } from '../../../components/OverArt';
+import { Picture } from '../../../components/Picture';
+import { Text } from '../../../components/Text';
+import { useActiveAccount } from '../../../modules/accounts/hooks';
+import { useCatalogueTable } from '../../../modules/catalogue/hooks';
+import { useAccountLevel } from '../../../modules/players/hooks';
+import { applyAlpha, fixedColors, radii, spacing } from '../../../theme';
 
 interface BannerProps extends PropsWithChildren {
   cardId: string;

@@ -1,9 +1,9 @@
 import Swords from 'lucide-react-native/icons/swords';
 import { useTranslation } from 'react-i18next';
-import { StateCard } from '../../components/StateCard';
-import { usePendingTask } from '../../components/usePendingTask';
-import { invalidateMatches } from '../../modules/matches/api';
-import { useScope } from '../../services/account/context';
+import { StateCard } from '../../../components/StateCard';
+import { usePendingTask } from '../../../components/usePendingTask';
+import { invalidateMatches } from '../../../modules/matches/api';
+import { useScope } from '../../../services/account/context';
 
 export const EmptyHistory = () => {
   const { t } = useTranslation();

@@ -1,17 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo } from 'react';
-import { describeFailure } from '../../components/describeFailure';
-import { showToast } from '../../components/toast';
-import type { Action } from '../../components/types';
-import { i18n } from '../../i18n';
-import { useEditLoadout } from '../../modules/loadout/hooks';
+import { describeFailure } from '../../../components/describeFailure';
+import { showToast } from '../../../components/toast';
+import type { Action } from '../../../components/types';
+import { i18n } from '../../../i18n';
+import { useEditLoadout } from '../../../modules/loadout/hooks';
 import type {
   EditResult,
   LoadoutChange,
   LoadoutEdit,
-} from '../../modules/loadout/types';
-import { isFailure } from '../../services/failure';
+} from '../../../modules/loadout/types';
+import { isFailure } from '../../../services/failure';
 
 const showNotSavedToast = (error: unknown) => {
   if (!isFailure(error, 'aborted')) {

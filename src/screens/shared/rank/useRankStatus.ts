@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../i18n/format';
-import { isRankedTier } from '../../modules/rank/tiers';
-import type { RankInfo } from '../../modules/rank/types';
+import { useFormatter } from '../../../i18n/format';
+import { isRankedTier } from '../../../modules/rank/tiers';
+import type { RankInfo } from '../../../modules/rank/types';
 
 /** The RR of a ranked player, or the placement matches that an unranked one has left. */
 export const useRankStatus = ({ tier, rr, placementMatchesLeft }: RankInfo) => {
