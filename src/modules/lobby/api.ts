@@ -1,25 +1,18 @@
 import type { AccountScope } from '../../services/account/types';
 import { endpoints } from '../../services/api/endpoints';
-import { isFailure } from '../../services/failure';
+import { ignoreNotFound } from '../../services/failure';
 import { lobbyLoadoutsSchema } from './loadoutSchema';
 import { agentSelectSchema, inGameSchema, liveMatchIdSchema } from './schema';
 import type { Lobby, LobbyPhase, LobbyState } from './types';
 
 /** The live game host answers 404 for a phase that the player is not in. */
-const catchNotFound = (error: unknown) => {
-  if (isFailure(error, 'notFound')) {
-    return undefined;
-  }
-  throw error;
-};
-
 const fetchMatchId = (scope: AccountScope, phase: LobbyPhase) =>
   scope
     .request(
       endpoints[phase].player(scope.region, scope.accountId),
       liveMatchIdSchema,
     )
-    .catch(catchNotFound);
+    .catch(ignoreNotFound);
 
 const fetchMatchState = (
   scope: AccountScope,
@@ -34,7 +27,7 @@ const fetchMatchState = (
     .then((lobby): LobbyState =>
       lobby ? { lobby } : { lobby: null, inactiveMatchId: matchId },
     )
-    .catch(catchNotFound);
+    .catch(ignoreNotFound);
 
 /** Checks the phase of `previous` first, so it sends at most 2 requests, or 3 when the phase changes. */
 export const fetchLobbyState = async (

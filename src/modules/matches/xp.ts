@@ -1,6 +1,6 @@
 import type { AccountScope } from '../../services/account/types';
 import { endpoints } from '../../services/api/endpoints';
-import { isFailure } from '../../services/failure';
+import { ignoreNotFound } from '../../services/failure';
 import { getArchiveStore } from '../../store/matches.store';
 import { HOUR_MS } from '../../utils/time';
 import { loadCatalogueTable } from '../catalogue/tables';
@@ -18,12 +18,7 @@ const fetchMatchXp = async (scope: AccountScope, summary: MatchSummary) => {
       endpoints.progress.matchXp(scope.region, scope.accountId, summary.id),
       xpResponseSchema,
     )
-    .catch(error => {
-      if (isFailure(error, 'notFound')) {
-        return null;
-      }
-      throw error;
-    });
+    .catch(ignoreNotFound);
   if (!response) {
     return null;
   }
