@@ -38,6 +38,6 @@ export const MATCHES_ROWS: TourRow[] = [
   {
     name: 'Progress',
     steps: [pressElement(locateRole('radio', 'matches.views.progress'))],
-    getContent: locateText('matches.xpValue'),
+    getContent: locateText('common.xp'),
   },
 ];

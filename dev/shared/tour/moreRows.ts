@@ -28,7 +28,7 @@ const importInvalidFile: Step = async (page, t) => {
 };
 
 export const MORE_ROWS: TourRow[] = [
-  { name: 'More', steps: [], getContent: locateText('rank.rr') },
+  { name: 'More', steps: [], getContent: locateText('common.rr') },
   {
     name: 'Rank',
     steps: [pressButton('settings.more.yourRank')],

@@ -2,7 +2,11 @@ import { locateInSheet, locateRole, pressButton } from './steps';
 import type { TourRow } from './types';
 
 export const PASS_ROWS: TourRow[] = [
-  { name: 'Pass', steps: [], getContent: locateRole('heading', 'pass.level') },
+  {
+    name: 'Pass',
+    steps: [],
+    getContent: locateRole('heading', 'common.level'),
+  },
   {
     name: 'RewardSheet',
     steps: [pressButton('pass.statuses.next')],

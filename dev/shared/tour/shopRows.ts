@@ -17,9 +17,10 @@ const revealOffers: Step = async (page, t) => {
   if (await button.isVisible()) {
     await button.click();
   }
-  await locateRole('button', 'shop.daily.reveal')(page, t).waitFor({
-    state: 'detached',
+  const firstCardBack = page.getByRole('button', {
+    name: t('shop.daily.reveal', { position: 1, rarity: '' }),
   });
+  await firstCardBack.waitFor({ state: 'detached' });
 };
 
 const getWishlistContent: Locate = (page, t) =>
@@ -55,7 +56,7 @@ export const SHOP_ROWS: TourRow[] = [
   {
     name: 'SkinDetail',
     steps: skinSteps,
-    getContent: locateRole('radio', 'skins.levelNumber'),
+    getContent: locateRole('radio', 'common.level'),
   },
   {
     name: 'Clip',

@@ -22,7 +22,7 @@ export const NotInCatalogue = () => {
           title={t('skins.notInCatalogue.title')}
           message={t('skins.notInCatalogue.message')}
           action={{
-            label: t('skins.notInCatalogue.action'),
+            label: t('common.checkAgain'),
             isLoading: isChecking,
             onPress: checkCatalogue,
           }}

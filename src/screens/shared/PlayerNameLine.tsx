@@ -28,7 +28,7 @@ export const PlayerNameLine = ({
       >
         {name}
       </Text>
-      {isSelf && <Tag label={t('lobby.you')} />}
+      {isSelf && <Tag label={t('common.you')} />}
     </View>
   );
 };

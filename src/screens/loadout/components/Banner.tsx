@@ -30,7 +30,7 @@ export const Banner = ({ cardId, titleId, children }: BannerProps) => {
   const level = useAccountLevel();
   const card = useCatalogueTable('cards').data?.findRow(cardId);
   const title = useCatalogueTable('titles').data?.findRow(titleId);
-  const caption = [title?.name, level && t('loadout.level', { level })]
+  const caption = [title?.name, level && t('common.level', { level })]
     .filter(Boolean)
     .join(' · ');
 

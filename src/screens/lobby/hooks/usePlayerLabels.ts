@@ -9,11 +9,11 @@ export const usePlayerLabels = (player: NamedPlayer) => {
   const agent = useCatalogueTable('agents').data?.findRow(player.agentId);
   const title = player.isHidden
     ? t('common.hidden')
-    : (player.name?.gameName ?? agent?.name ?? t('lobby.player'));
+    : (player.name?.gameName ?? agent?.name ?? t('common.player'));
   const subtitle = joinDetails(
     agent?.name !== title && agent?.name,
     !player.isLockedIn && t('lobby.picking'),
-    player.level !== null && t('lobby.level', { level: player.level }),
+    player.level !== null && t('common.level', { level: player.level }),
   );
 
   return { agent, title, subtitle };

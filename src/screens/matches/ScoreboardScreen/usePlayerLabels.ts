@@ -28,7 +28,7 @@ export const usePlayerLabels = (
   const isHidden = gameName === '';
   const name = isHidden
     ? t('common.hidden')
-    : (gameName ?? agent?.name ?? t('matches.scoreboard.player'));
+    : (gameName ?? agent?.name ?? t('common.player'));
   const combatScore = getCombatScore(match, player);
   const score = labels.formatScore(
     match.isRoundBased ? combatScore : stats?.score,
@@ -51,7 +51,7 @@ export const usePlayerLabels = (
       position !== undefined &&
         t('matches.placing', { position, teamCount: match.teams.length }),
       name,
-      isOwn && t('matches.scoreboard.you'),
+      isOwn && t('common.you'),
       gameName !== undefined && agent?.name,
       stats && labels.describeKda(stats),
       match.isRoundBased

@@ -15,7 +15,7 @@ export const EmptyHistory = () => {
       icon={Swords}
       title={t('matches.empty.title')}
       message={t('matches.empty.message')}
-      action={{ label: t('matches.empty.action'), onPress: refresh, isLoading }}
+      action={{ label: t('common.checkAgain'), onPress: refresh, isLoading }}
     />
   );
 };

@@ -46,7 +46,7 @@ export const useMatchLabels = () => {
       t('matches.headshotValue', { value: formatPercent(rate) }),
 
     formatRatingChange: (earned: number) =>
-      t('matches.rrValue', { value: formatSigned(earned) }),
+      t('common.rr', { rr: formatSigned(earned) }),
 
     describeResult: ({ outcome, points, placing }: MatchSummary) => ({
       title: t(`matches.results.${outcome ?? 'none'}`),

@@ -9,7 +9,7 @@ export const useRankStatus = ({ tier, rr, placementMatchesLeft }: RankInfo) => {
   const { formatNumber } = useFormatter();
 
   if (isRankedTier(tier)) {
-    return t('rank.rr', { rr: formatNumber(rr) });
+    return t('common.rr', { rr: formatNumber(rr) });
   }
   return placementMatchesLeft > 0
     ? t('rank.placementsLeft', { count: placementMatchesLeft })

@@ -50,7 +50,7 @@ export const ItemPreviewSheet = ({ item, onClose }: ItemPreviewSheetProps) => {
     <Sheet
       isOpen
       title={item.name ?? t('common.unknownItem')}
-      subtitle={t(`shop.kinds.${item.kind}`)}
+      subtitle={t(`common.itemKinds.${item.kind}`)}
       onClose={onClose}
     >
       <PreviewArt item={item} />

@@ -17,7 +17,7 @@ export const SalePrice = ({ price, basePrice, currency }: SalePriceProps) => {
     <View style={styles.row}>
       {price === 0 ? (
         <Text variant="label" color="win">
-          {t('shop.free')}
+          {t('common.free')}
         </Text>
       ) : (
         <Price amount={price} currency={currency} />

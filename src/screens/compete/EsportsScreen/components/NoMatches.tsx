@@ -33,7 +33,7 @@ export const NoMatches = ({
               label: t('compete.esports.showAllLeagues'),
               onPress: onClearFilter,
             }
-          : { label: t('compete.checkAgain'), isLoading, onPress: reload }
+          : { label: t('common.checkAgain'), isLoading, onPress: reload }
       }
     />
   );

@@ -23,9 +23,9 @@ export const MemberTile = ({ member, playerName }: MemberTileProps) => {
   const isSelf = useScope().accountId === member.puuid;
   const name = playerName
     ? playerName.gameName || t('common.hidden')
-    : t('compete.premier.player');
+    : t('common.player');
   const details = [
-    isSelf ? t('compete.premier.you') : playerName?.tag && `#${playerName.tag}`,
+    isSelf ? t('common.you') : playerName?.tag && `#${playerName.tag}`,
     member.isOwner && t('compete.premier.owner'),
   ].filter(Boolean);
 

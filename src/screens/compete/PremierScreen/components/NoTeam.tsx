@@ -29,7 +29,7 @@ export const NoTeam = ({ onReload }: { onReload(): Promise<unknown> }) => {
         icon={Shield}
         title={t('compete.premier.noTeam.title')}
         message={t('compete.premier.noTeam.message')}
-        action={{ label: t('compete.checkAgain'), isLoading, onPress: reload }}
+        action={{ label: t('common.checkAgain'), isLoading, onPress: reload }}
       />
       <RowGroup>
         {STEPS.map(({ name, icon }) => (

@@ -35,7 +35,7 @@ export const SkinUpgrades = ({
 
   const levels = listOwnedLevels(inventory, skin).map(level => ({
     value: level.id,
-    label: t('skins.levelNumber', { level: skin.levels.indexOf(level) + 1 }),
+    label: t('common.level', { level: skin.levels.indexOf(level) + 1 }),
   }));
   const variants = listOwnedVariants(inventory, skin).map((variant, index) => ({
     value: variant.id,

@@ -48,14 +48,12 @@ export const ProgressRow = memo(
     const movement = rating && getTierMovement(rating);
     const movementName = movement && t(`matches.progress.${movement}`);
     const standing =
-      rating &&
-      t('matches.rrValue', { value: formatNumber(rating.ratingAfter) });
+      rating && t('common.rr', { rr: formatNumber(rating.ratingAfter) });
     const result = joinDetails(labels.describeResult(summary).title, map?.name);
     const ratingChange = rating && labels.formatRatingChange(rating.earned);
     const ratingColor = getRatingColor(rating?.earned ?? 0);
     const xpGain =
-      typeof xp === 'number' &&
-      t('matches.xpValue', { value: formatSigned(xp) });
+      typeof xp === 'number' && t('common.xp', { xp: formatSigned(xp) });
     const xpFailure = xpRequest.isError && t('matches.progress.xpNotLoaded');
 
     return (

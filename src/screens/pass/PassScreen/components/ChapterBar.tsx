@@ -18,7 +18,7 @@ export const ChapterBar = ({ chapter }: { chapter: Chapter }) => {
         {chapter.levels.map(({ number, xp, earnedXp, isReached }) => (
           <ProgressBar
             key={number}
-            label={t('pass.level', { level: number })}
+            label={t('common.level', { level: number })}
             progress={isReached ? 1 : earnedXp / xp}
             color="white"
             style={passStyles.fill}

@@ -29,7 +29,7 @@ export const ChapterSection = memo(
             {name}
           </Text>
           <Text variant="caption" color="text2">
-            {t('pass.xp', {
+            {t('common.xp', {
               xp: `${formatNumber(earnedXp)} / ${formatNumber(xp)}`,
             })}
           </Text>

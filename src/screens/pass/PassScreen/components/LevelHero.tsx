@@ -29,7 +29,7 @@ export const LevelHero = ({ pass }: { pass: BattlePass }) => {
     }
     return t('pass.xpToReward', {
       xp: formatNumber(featuredReward.remainingXp),
-      reward: item?.name || t('pass.level', { level: featuredReward.level }),
+      reward: item?.name || t('common.level', { level: featuredReward.level }),
     });
   };
 
@@ -43,7 +43,7 @@ export const LevelHero = ({ pass }: { pass: BattlePass }) => {
         {daysLeft !== null && ` · ${t('pass.daysLeft', { count: daysLeft })}`}
       </Text>
       <Text role="heading" variant={isNarrow ? 'h1' : 'display'}>
-        {t('pass.level', { level })}
+        {t('common.level', { level })}
       </Text>
       <Text variant="bodySmall">{describeNextStep()}</Text>
     </HeroCard>

@@ -25,7 +25,7 @@ export const MissionRow = ({ mission }: { mission: Mission }) => {
         )}
         {!isComplete && xp !== null && (
           <Text variant="labelSmall" color="accent">
-            {t('pass.xp', { xp: formatSigned(xp) })}
+            {t('common.xp', { xp: formatSigned(xp) })}
           </Text>
         )}
       </View>

@@ -29,7 +29,7 @@ export const PaceSection = ({ pass }: { pass: BattlePass }) => {
         {listPaceGoals(pass.chapters, daysLeft).map(goal => {
           const name = goal.includesEpilogue
             ? t('pass.pace.withEpilogue')
-            : t('pass.level', { level: goal.level });
+            : t('common.level', { level: goal.level });
           return (
             <View
               key={goal.level}

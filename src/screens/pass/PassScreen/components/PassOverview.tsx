@@ -36,7 +36,7 @@ export const PassOverview = ({
         icon={Ticket}
         title={t(`pass.${state.status}.title`)}
         message={t(`pass.${state.status}.message`)}
-        action={{ label: t('pass.checkAgain'), isLoading, onPress: reload }}
+        action={{ label: t('common.checkAgain'), isLoading, onPress: reload }}
       />
     );
   }

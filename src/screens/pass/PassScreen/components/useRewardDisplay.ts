@@ -8,14 +8,14 @@ export const useRewardDisplay = (reward: TrackReward) => {
   const { t } = useTranslation();
   const theme = useTheme();
   const item = useRewardItem(reward);
-  const kindName = t(`pass.kinds.${reward.kind}`);
+  const kindName = t(`common.itemKinds.${reward.kind}`);
 
   return {
     item,
     kindName,
     name: item?.name || kindName,
-    levelName: t('pass.level', { level: reward.level }),
-    trackName: t(reward.isFree ? 'pass.free' : 'pass.paid'),
+    levelName: t('common.level', { level: reward.level }),
+    trackName: t(reward.isFree ? 'common.free' : 'pass.paid'),
     statusName: t(`pass.statuses.${reward.status}`),
     glowColor: item?.rarity
       ? getRarityColors(theme, item.rarity).glow

@@ -25,13 +25,13 @@ export const EntryRow = memo(({ entry }: { entry: LeaderboardEntry }) => {
   const isOnPodium = position <= PODIUM_SIZE;
 
   const name = player?.gameName ?? t('common.hidden');
-  const rating = t('rank.rr', { rr: formatNumber(rr) });
+  const rating = t('common.rr', { rr: formatNumber(rr) });
   const tag = player && `#${player.tag}`;
   const wins = t('rank.leaderboard.wins', { count: winCount });
   const label = joinAccessibleName(
     formatNumber(position),
     name,
-    isSelf && t('lobby.you'),
+    isSelf && t('common.you'),
     tag,
     wins,
     tierName,

@@ -18,7 +18,7 @@ export const GridLineLabel = ({ points, position }: GridLineLabelProps) => {
 
   return (
     <Text variant="caption" color="text2" style={[styles.label, position]}>
-      {immortalRr > 0 ? t('rank.rr', { rr: immortalRr }) : tierName}
+      {immortalRr > 0 ? t('common.rr', { rr: immortalRr }) : tierName}
     </Text>
   );
 };

@@ -31,7 +31,7 @@ export const RatingBar = ({ rank }: { rank: RankInfo }) => {
         <Text variant="caption" color="text2">
           <Text variant="title">{formatNumber(rank.rr)}</Text>
           {' / '}
-          {t('rank.rr', { rr: formatNumber(goal.rr) })}
+          {t('common.rr', { rr: formatNumber(goal.rr) })}
         </Text>
         {goal.rr > rank.rr && (
           <Text variant="caption" color="text2">

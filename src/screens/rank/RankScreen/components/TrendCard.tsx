@@ -39,7 +39,9 @@ export const TrendCard = ({
           <Card>
             <View style={styles.header}>
               <Text role="heading" variant="title" style={styles.title}>
-                {t('rank.chart.title', { count: trend.changes.length })}
+                {t('matches.stats.lastMatches', {
+                  count: trend.changes.length,
+                })}
               </Text>
               <Tag
                 icon={trend.totalChange < 0 ? TrendingDown : TrendingUp}

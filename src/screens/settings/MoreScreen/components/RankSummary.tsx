@@ -16,7 +16,7 @@ export const RankSummary = ({ tier, rr }: Rating) => {
   const isNarrow = useIsNarrowScreen();
   const tierName = useTierName(tier);
   const goal = findRankGoal(tier, []);
-  const ratingLabel = t('rank.rr', { rr: formatNumber(rr) });
+  const ratingLabel = t('common.rr', { rr: formatNumber(rr) });
 
   return (
     <>

@@ -39,7 +39,7 @@ export const BundleItemCard = ({ item, onPreview }: BundleItemCardProps) => {
       <Card style={styles.card}>
         <View style={styles.row}>
           <Text variant="labelSmall" color="text2">
-            {t(`shop.kinds.${item.kind}`)}
+            {t(`common.itemKinds.${item.kind}`)}
           </Text>
           {item.quantity > 1 && (
             <Text variant="labelSmall" color="text2">

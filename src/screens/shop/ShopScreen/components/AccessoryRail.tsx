@@ -28,7 +28,7 @@ export const AccessoryRail = ({ items }: { items: ShopItem[] }) => {
             <ItemPicture item={item} style={styles.picture} />
             <View>
               <Text variant="label" numberOfLines={2} style={styles.name}>
-                {item.name ?? t(`shop.kinds.${item.kind}`)}
+                {item.name ?? t(`common.itemKinds.${item.kind}`)}
               </Text>
               <Price
                 amount={item.cost}

@@ -20,7 +20,7 @@ export const LevelPicker = ({
   );
   const options = levels.map((level, index) => {
     const isLocked = lockedIds.includes(level.id);
-    const label = t('skins.levelNumber', { level: index + 1 });
+    const label = t('common.level', { level: index + 1 });
     return {
       value: index,
       label: String(index + 1),
