@@ -1,3 +1,28 @@
+/* A family's earlier face supplies the glyphs that Space Grotesk lacks, as a phone's system font does. */
+@font-face {
+  font-family: 'SpaceGrotesk-Regular';
+  src: local('Helvetica Neue'), local('Arial'), local('Liberation Sans');
+}
+
+@font-face {
+  font-family: 'SpaceGrotesk-Medium';
+  src: local('Helvetica Neue'), local('Arial'), local('Liberation Sans');
+}
+
+@font-face {
+  font-family: 'SpaceGrotesk-SemiBold';
+  src:
+    local('Helvetica Neue Bold'), local('Arial Bold'),
+    local('Liberation Sans Bold');
+}
+
+@font-face {
+  font-family: 'SpaceGrotesk-Bold';
+  src:
+    local('Helvetica Neue Bold'), local('Arial Bold'),
+    local('Liberation Sans Bold');
+}
+
 @font-face {
   font-family: 'SpaceGrotesk-Regular';
   src: url('../../src/assets/fonts/SpaceGrotesk-Regular.ttf');

@@ -13,3 +13,10 @@ body,
   display: flex;
   overflow: hidden;
 }
+
+/* Text follows Yoga's defaults, so that a row that overflows on a phone also overflows here. */
+:where(#root [dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
