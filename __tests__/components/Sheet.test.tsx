@@ -46,6 +46,42 @@ test('consumes the Android back button and calls onClose', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+const isHiddenFromTalkBack = text => {
+  let node = screen.getByText(text, { includeHiddenElements: true });
+  while (
+    node &&
+    node.props.importantForAccessibility !== 'no-hide-descendants'
+  ) {
+    node = node.parent;
+  }
+  return node !== null;
+};
+
+test('hides the page from TalkBack until it closes', async () => {
+  const createPage = isOpen => (
+    <>
+      <Text>Weapons</Text>
+      {createSheet(isOpen)}
+    </>
+  );
+  renderComponent(createPage(true));
+  await screen.findByText('Eco');
+  expect(isHiddenFromTalkBack('Weapons')).toBe(true);
+  screen.rerender(createPage(false));
+  await waitFor(() => expect(isHiddenFromTalkBack('Weapons')).toBe(false));
+});
+
+test('hides the sheet below it from TalkBack', async () => {
+  renderComponent(
+    <>
+      {createSheet(true)}
+      <Sheet isOpen title="Rename" onClose={jest.fn()} />
+    </>,
+  );
+  await screen.findByText('Rename', { includeHiddenElements: true });
+  expect(['Eco', 'Rename'].map(isHiddenFromTalkBack)).toEqual([true, false]);
+});
+
 describe('a Field in a sheet, after typing "E" and then "Ec"', () => {
   const createForm = value => (
     <Sheet isOpen title="Presets" onClose={jest.fn()}>

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { render } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SheetProvider } from '../../src/components/SheetProvider';
 import { applyLanguage } from '../../src/i18n';
 import { DeviceContext } from '../../src/services/device/context';
 import { ThemeProvider } from '../../src/theme';
@@ -17,7 +17,7 @@ const Providers = ({ children }) => (
   <GestureHandlerRootView>
     <DeviceContext value={device}>
       <ThemeProvider name="dark" accent="violet" language="en">
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetProvider>{children}</SheetProvider>
       </ThemeProvider>
     </DeviceContext>
   </GestureHandlerRootView>

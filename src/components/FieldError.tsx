@@ -1,11 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export const FieldError = ({ message }: { message: string }) => {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Text role="alert" variant="caption" color="loss">

@@ -21,6 +21,8 @@ export const Notice = ({ icon, message, action }: NoticeProps) => {
     <View
       role="status"
       aria-live="polite"
+      // View flattening would move the text out of the live region.
+      collapsable={false}
       style={[styles.notice, !isInScrollView && styles.margins]}
     >
       <Icon icon={icon} size={16} color="warning" />

@@ -8,6 +8,7 @@ import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { BottomInsetContext, IsInSheetContext } from './layoutContexts';
 import { ScrollContent } from './ScrollContent';
+import { useIsCoveredBySheet } from './sheetStack';
 import { Text } from './Text';
 
 export interface SheetContentProps extends PropsWithChildren {
@@ -30,6 +31,7 @@ export const SheetContent = ({
 }: SheetContentProps) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isCovered = useIsCoveredBySheet();
 
   const header = (
     <View style={[styles.header, isTall && styles.pinnedHeader]}>
@@ -53,6 +55,10 @@ export const SheetContent = ({
         <View
           role="dialog"
           aria-label={title}
+          // A flattened view would not receive the escape gesture.
+          collapsable={false}
+          accessibilityElementsHidden={isCovered}
+          importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
           onAccessibilityEscape={onClose}
           style={styles.fill}
         >

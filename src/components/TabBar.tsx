@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, spacing, useTheme } from '../theme';
 import { Glow } from './Glow';
@@ -22,6 +22,12 @@ interface TabBarProps<Key extends string> {
 /** Five labels share the screen's width, so they cannot follow the system text size further. */
 const MAX_LABEL_SCALE = 1.2;
 
+// iOS has no trait for `tablist` or `tab`; VoiceOver announces the children of a `tabbar` as tabs.
+const TAB_LIST_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
+
 export const TabBar = <Key extends string>({
   tabs,
   activeKey,
@@ -34,7 +40,7 @@ export const TabBar = <Key extends string>({
   return (
     <View style={styles.background}>
       <View
-        role="tablist"
+        {...TAB_LIST_PROPS}
         style={[
           styles.bar,
           { paddingBottom: Math.max(insets.bottom, spacing.sm) },

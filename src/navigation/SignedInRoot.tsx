@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useCallback } from 'react';
 import { OpenSignInContext } from '../components/OpenSignInContext';
+import { SheetProvider } from '../components/SheetProvider';
 import { useLobbyPolling } from '../modules/lobby/hooks';
 import { AvatarSync } from '../screens/loadout/components/AvatarSync';
 import { AlertsOffer } from '../screens/settings/components/AlertsOffer';
@@ -18,13 +18,13 @@ export const SignedInRoot = () => {
 
   return (
     <OpenSignInContext value={openSignIn}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <SignedInNavigator />
         <SignInPrompt />
         <ShopRequestHandler />
         <AlertsOffer />
         <AvatarSync />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </OpenSignInContext>
   );
 };

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
+import { useAnnouncement } from '../../../../components/useAnnouncement';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useIsSaving, useUndoChange } from '../../../../modules/loadout/hooks';
 import type { Loadout } from '../../../../modules/loadout/types';
@@ -30,12 +31,13 @@ export const SaveStatus = ({ loadout }: { loadout: Loadout }) => {
     (!isOnline && STATUSES.offline) ||
     (isSaving && STATUSES.saving) ||
     (isSaved && STATUSES.saved);
+  useAnnouncement(status ? t(status.key) : null);
   if (!status) {
     return null;
   }
 
   return (
-    <View role="status" aria-live="polite" style={[styles.row, styles.status]}>
+    <View role="status" style={[styles.row, styles.status]}>
       <Icon icon={status.icon} size={16} color={status.color} />
       <Text variant="label" color={status.color} style={styles.statusText}>
         {t(status.key)}

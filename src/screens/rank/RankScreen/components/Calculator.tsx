@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../../../components/Divider';
 import { GradientText } from '../../../../components/GradientText';
 import { Text } from '../../../../components/Text';
+import { useAnnouncement } from '../../../../components/useAnnouncement';
 import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import {
   countMatchesNeeded,
@@ -34,6 +35,13 @@ export const Calculator = ({
   const [typedText, setTypedText] = useState<string | null>(null);
   const text = typedText ?? String(typicalGain);
   const gain = parseGain(text);
+  const result =
+    gain === null
+      ? null
+      : t('rank.calculator.matches', {
+          count: countMatchesNeeded(missingRr, gain),
+        });
+  useAnnouncement(typedText === null ? null : result);
 
   return (
     <>
@@ -46,14 +54,10 @@ export const Calculator = ({
         }
       />
       <Divider />
-      <View accessible role="status" aria-live="polite" style={styles.result}>
+      <View accessible role="status" style={styles.result}>
         <View style={styles.text}>
           <GradientText variant={isNarrow ? 'h1' : 'display'}>
-            {gain === null
-              ? NO_VALUE
-              : t('rank.calculator.matches', {
-                  count: countMatchesNeeded(missingRr, gain),
-                })}
+            {result ?? NO_VALUE}
           </GradientText>
           <Text variant="bodySmall" color="text2">
             {t('rank.calculator.goal', { rank: goalName })}
