@@ -73,7 +73,7 @@ export const ItemTile = ({
             variant="caption"
             color="text2"
             align={align}
-            numberOfLines={2}
+            numberOfLines={1}
             style={styles.subtitle}
           >
             {subtitle}
@@ -136,7 +136,8 @@ const useStyles = createThemedStyles(({ accent, colors }) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.xs,
-    marginTop: 2,
+    marginTop: 'auto',
+    paddingTop: 2,
   },
   subtitle: { flex: 1 },
 }));

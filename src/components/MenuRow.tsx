@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
 import { createThemedStyles, spacing } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -28,23 +29,16 @@ export const MenuRow = ({
   return (
     <Touchable {...props} style={[styles.row, style]}>
       {icon && <Icon icon={icon} color={isDestructive ? 'loss' : 'accent'} />}
-      <Text
-        variant="title"
-        color={isDestructive ? 'loss' : 'text'}
-        style={styles.label}
-      >
-        {label}
-      </Text>
-      {value !== undefined && (
-        <Text
-          variant="bodySmall"
-          color="text2"
-          numberOfLines={1}
-          style={styles.value}
-        >
-          {value}
+      <View style={styles.texts}>
+        <Text variant="title" color={isDestructive ? 'loss' : 'text'}>
+          {label}
         </Text>
-      )}
+        {value !== undefined && (
+          <Text variant="bodySmall" color="text2">
+            {value}
+          </Text>
+        )}
+      </View>
       {trailingIcon && <Icon icon={trailingIcon} size={18} color="text2" />}
     </Touchable>
   );
@@ -63,6 +57,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  label: { flex: 1, marginLeft: spacing.xs },
-  value: { maxWidth: '40%' },
+  // The value moves below the label when both do not fit on one line.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginLeft: spacing.xs,
+  },
 }));

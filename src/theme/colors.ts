@@ -17,6 +17,7 @@ export const fixedColors = {
   cardBackEnd: '#140E26',
   logoBackCard: '#7742F0',
   teamLogoBacking: '#332A4F',
+  goldFill: '#F8D65A',
 };
 
 const dark = {
@@ -36,7 +37,7 @@ const dark = {
   draw: '#BDB5D4',
   warning: '#FFC163',
   warningFill: applyAlpha('#FFC163', 0.12),
-  gold: '#F8D65A',
+  gold: fixedColors.goldFill,
 };
 
 export type Palette = typeof dark;

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
@@ -39,6 +40,8 @@ export const PlayerCardsScreen = ({
       footer={
         resource.data && (
           <Button
+            variant={isEquipped ? 'glass' : 'primary'}
+            icon={isEquipped ? Check : undefined}
             label={t(
               isEquipped ? 'loadout.cards.current' : 'loadout.cards.set',
             )}

@@ -1,8 +1,9 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ItemArt } from '../../../components/ItemArt';
 import { ItemTile } from '../../../components/ItemTile';
+import { Picture } from '../../../components/Picture';
+import { PreviewFrame } from '../../../components/PreviewFrame';
 import { Sheet } from '../../../components/Sheet';
 import type { AccessoryListing } from '../../../modules/collection/types';
 
@@ -24,9 +25,12 @@ export const AccessoryTile = memo(
         <Sheet
           isOpen={previewedId === accessory.id}
           title={name}
+          subtitle={t(`common.itemKinds.${accessory.kind}`)}
           onClose={() => setPreviewedId(null)}
         >
-          <ItemArt uri={accessory.previewUrl} style={styles.preview} />
+          <PreviewFrame>
+            <Picture uri={accessory.previewUrl} style={styles.preview} />
+          </PreviewFrame>
         </Sheet>
       </>
     );
@@ -34,5 +38,5 @@ export const AccessoryTile = memo(
 );
 
 const styles = StyleSheet.create({
-  preview: { height: 280 },
+  preview: { flex: 1, height: 240 },
 });

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { ScrollList } from '../../../components/ScrollList';
 import { SkeletonGrid } from '../../../components/SkeletonGrid';
+import { useTileColumnCount } from '../../../components/useTileColumnCount';
 import type { ItemListing } from '../../../modules/collection/types';
 import { radii, spacing } from '../../../theme';
 import { AccessoryTile } from './AccessoryTile';
@@ -18,8 +19,6 @@ interface ItemGridProps {
   empty: ReactNode;
   onRefresh(): Promise<unknown>;
 }
-
-const COLUMN_COUNT = 3;
 
 const getItemKey = (item: ItemListing) => item.id;
 const getItemType = (item: ItemListing) => item.kind;
@@ -54,13 +53,14 @@ export const ItemGrid = ({
     },
     [hasOwnedMarks],
   );
+  const columnCount = useTileColumnCount();
 
   return (
     <ScrollList
       {...listProps}
       ref={listRef}
       data={items}
-      numColumns={COLUMN_COUNT}
+      numColumns={columnCount}
       onScrollBeginDrag={Keyboard.dismiss}
       keyExtractor={getItemKey}
       getItemType={getItemType}
@@ -72,7 +72,7 @@ export const ItemGrid = ({
 export const ItemGridSkeleton = () => (
   <SkeletonGrid
     rowCount={5}
-    columnCount={COLUMN_COUNT}
+    columnCount={useTileColumnCount()}
     height={116}
     radius={radii.tile}
     gap={spacing.sm}

@@ -81,7 +81,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.gutter,
     marginVertical: -spacing.sm,
-    paddingHorizontal: spacing.xs,
   },
   openButton: { flexShrink: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm },

@@ -29,15 +29,18 @@ export const SkinFilterForm = ({
   return (
     <ScrollContent>
       {hasOwnershipFilter && (
-        <Segmented
-          label={t('skins.filters.ownership')}
-          options={OWNERSHIP_FILTERS.map(value => ({
-            value,
-            label: t(`skins.filters.${value}`),
-          }))}
-          value={filters.ownership}
-          onChange={ownership => onChange({ ...filters, ownership })}
-        />
+        <>
+          <SectionHeader title={t('skins.filters.ownership')} />
+          <Segmented
+            label={t('skins.filters.ownership')}
+            options={OWNERSHIP_FILTERS.map(value => ({
+              value,
+              label: t(`skins.filters.${value}`),
+            }))}
+            value={filters.ownership}
+            onChange={ownership => onChange({ ...filters, ownership })}
+          />
+        </>
       )}
       <SectionHeader title={t('skins.filters.sortBy')} />
       <Segmented

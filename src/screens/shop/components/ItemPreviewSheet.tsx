@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Glow } from '../../../components/Glow';
 import { GradientText } from '../../../components/GradientText';
-import { ItemArt } from '../../../components/ItemArt';
+import { Picture } from '../../../components/Picture';
+import { PreviewFrame } from '../../../components/PreviewFrame';
 import { Price } from '../../../components/Price';
 import { Sheet } from '../../../components/Sheet';
 import { useCatalogueTable } from '../../../modules/catalogue/hooks';
 import { useIsOwned } from '../../../modules/inventory/hooks';
 import type { ShopItem } from '../../../modules/shop/types';
-import { spacing, useTheme } from '../../../theme';
+import { spacing } from '../../../theme';
 import { OwnedTag } from '../../shared/OwnedTag';
 
 interface ItemPreviewSheetProps {
@@ -19,26 +19,24 @@ interface ItemPreviewSheetProps {
 const PlayerCardArt = ({ item }: { item: ShopItem }) => {
   const card = useCatalogueTable('cards').data?.findRow(item.itemId);
   return (
-    <ItemArt uri={card?.tallImageUrl ?? item.imageUrl} style={styles.cardArt} />
+    <Picture uri={card?.tallImageUrl ?? item.imageUrl} style={styles.cardArt} />
   );
 };
 
 const PreviewArt = ({ item }: { item: ShopItem }) => {
-  const { accent } = useTheme();
   if (item.kind === 'card') {
     return <PlayerCardArt item={item} />;
   }
   if (item.kind === 'title' && item.name) {
     return (
       <View aria-hidden style={styles.titleArt}>
-        <Glow color={accent.glow} strength={0.3} />
         <GradientText variant="h1" align="center">
           {item.name}
         </GradientText>
       </View>
     );
   }
-  return <ItemArt uri={item.imageUrl} style={styles.art} />;
+  return <Picture uri={item.imageUrl} style={styles.art} />;
 };
 
 /** Open while it is mounted. */
@@ -53,7 +51,9 @@ export const ItemPreviewSheet = ({ item, onClose }: ItemPreviewSheetProps) => {
       subtitle={t(`common.itemKinds.${item.kind}`)}
       onClose={onClose}
     >
-      <PreviewArt item={item} />
+      <PreviewFrame>
+        <PreviewArt item={item} />
+      </PreviewFrame>
       <View style={styles.footer}>
         <Price amount={item.cost} currency={item.currency} variant="h3" />
         {isOwned && <OwnedTag />}
@@ -63,9 +63,9 @@ export const ItemPreviewSheet = ({ item, onClose }: ItemPreviewSheetProps) => {
 };
 
 const styles = StyleSheet.create({
-  art: { height: 200 },
-  cardArt: { height: 280 },
-  titleArt: { minHeight: 140, justifyContent: 'center' },
+  art: { flex: 1, height: 190 },
+  cardArt: { flex: 1, height: 264 },
+  titleArt: { flex: 1 },
   footer: {
     flexDirection: 'row',
     justifyContent: 'center',

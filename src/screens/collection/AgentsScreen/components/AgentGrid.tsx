@@ -7,6 +7,7 @@ import { ScrollList } from '../../../../components/ScrollList';
 import { Skeleton } from '../../../../components/Skeleton';
 import { SkeletonGrid } from '../../../../components/SkeletonGrid';
 import { StateCard } from '../../../../components/StateCard';
+import { useTileColumnCount } from '../../../../components/useTileColumnCount';
 import type { RosterAgent } from '../../../../modules/agents/types';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../../../theme';
 import { AgentTile } from './AgentTile';
@@ -17,7 +18,6 @@ interface AgentGridProps {
   onRefresh(): Promise<unknown>;
 }
 
-const COLUMN_COUNT = 3;
 const FILTERS = ['all', 'unlocked', 'locked'] as const;
 
 const renderAgent: ListRenderItem<RosterAgent> = ({ item }) => (
@@ -32,11 +32,12 @@ export const AgentGrid = ({ agents, onRefresh }: AgentGridProps) => {
     unlocked: agents.filter(agent => agent.isUnlocked),
     locked: agents.filter(agent => !agent.isUnlocked),
   };
+  const columnCount = useTileColumnCount();
 
   return (
     <ScrollList
       data={agentsByFilter[filter]}
-      numColumns={COLUMN_COUNT}
+      numColumns={columnCount}
       keyExtractor={agent => agent.id}
       renderItem={renderAgent}
       onRefresh={onRefresh}
@@ -76,7 +77,7 @@ export const AgentGridSkeleton = () => (
     <Skeleton height={MIN_TARGET_SIZE} />
     <SkeletonGrid
       rowCount={4}
-      columnCount={COLUMN_COUNT}
+      columnCount={useTileColumnCount()}
       height={164}
       radius={radii.tile}
       gap={spacing.sm}

@@ -37,7 +37,9 @@ export const MemberTile = ({ member, playerName }: MemberTileProps) => {
         accent={selectAccent(member.puuid)}
       />
       <View style={premierStyles.fill}>
-        <Text variant="label">{name}</Text>
+        <Text variant="label" numberOfLines={1}>
+          {name}
+        </Text>
         {details.length > 0 && (
           <Text variant="caption" color="text2">
             {details.join(' · ')}

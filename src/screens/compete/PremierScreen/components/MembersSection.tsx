@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { TextButton } from '../../../../components/TextButton';
+import { useHasLargeText } from '../../../../components/useHasLargeText';
+import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import { useMemberNames } from '../../../../modules/premier/hooks';
 import type { PremierMember } from '../../../../modules/premier/types';
 import { spacing } from '../../../../theme';
@@ -11,6 +13,9 @@ import { MemberTile } from './MemberTile';
 export const MembersSection = ({ members }: { members: PremierMember[] }) => {
   const { t } = useTranslation();
   const { data: names, failure, reload } = useMemberNames(members);
+  const isNarrow = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
+  const width = isNarrow || hasLargeText ? '100%' : '50%';
 
   return (
     <View style={premierStyles.section}>
@@ -28,7 +33,11 @@ export const MembersSection = ({ members }: { members: PremierMember[] }) => {
       />
       <View role="list" style={styles.grid}>
         {members.map(member => (
-          <View key={member.puuid} role="listitem" style={styles.cell}>
+          <View
+            key={member.puuid}
+            role="listitem"
+            style={[styles.cell, { width }]}
+          >
             <MemberTile
               member={member}
               playerName={names?.find(({ puuid }) => puuid === member.puuid)}
@@ -42,5 +51,5 @@ export const MembersSection = ({ members }: { members: PremierMember[] }) => {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '50%', padding: spacing.xs },
+  cell: { padding: spacing.xs },
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ScrollList } from '../../../../components/ScrollList';
 import { SearchField } from '../../../../components/SearchField';
 import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
+import { useTileColumnCount } from '../../../../components/useTileColumnCount';
 import type { CatalogueItem } from '../../../../modules/catalogue/types';
 import type { Loadout } from '../../../../modules/loadout/types';
 import { Banner } from '../../components/Banner';
@@ -32,13 +33,14 @@ export const CardPicker = ({
   const [query, setQuery] = useState('');
   const results = usePickerItems(cards, query, [loadout.cardId]);
   const preview = <Banner cardId={selectedId} titleId={loadout.titleId} />;
+  const columnCount = useTileColumnCount();
 
   return (
     <>
       {isPreviewPinned && <View style={styles.pinnedPreview}>{preview}</View>}
       <ScrollList
         data={results}
-        numColumns={3}
+        numColumns={columnCount}
         keyExtractor={card => card.id}
         renderItem={({ item }) => (
           <CardTile

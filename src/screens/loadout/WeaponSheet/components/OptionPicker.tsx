@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollList } from '../../../../components/ScrollList';
 import { StateCard } from '../../../../components/StateCard';
+import { useTileColumnCount } from '../../../../components/useTileColumnCount';
 import { canHoldCharm } from '../../../../modules/loadout/charms';
 import {
   type GunOption,
@@ -70,11 +71,12 @@ export const OptionPicker = ({
     ),
     [description.weaponName, applyChange],
   );
+  const columnCount = useTileColumnCount();
 
   return (
     <ScrollList
       data={results}
-      numColumns={3}
+      numColumns={columnCount}
       keyExtractor={getOptionId}
       renderItem={renderOption}
       header={

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../../components/Avatar';
 import { Text } from '../../../../components/Text';
+import { useHasLargeText } from '../../../../components/useHasLargeText';
+import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import type { Match, MatchPlayer } from '../../../../modules/matches/types';
 import { spacing } from '../../../../theme';
 import { OwnRowFill } from '../../../shared/OwnRowFill';
@@ -20,65 +22,75 @@ interface PlayerRowProps {
   position?: number;
 }
 
+const AVATAR_SIZE = 38;
+
 export const PlayerRow = ({ match, player, position }: PlayerRowProps) => {
   const row = usePlayerLabels(match, player, position);
+  const isNarrow = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
+  const maxInlineMedalCount = isNarrow || hasLargeText ? 0 : 2;
+  const hasMedalLine = player.medals.length > maxInlineMedalCount;
+  const medalTags = player.medals.map(medal => (
+    <MedalTag key={medal} medal={medal} />
+  ));
 
   return (
     <View
       accessible
       role="listitem"
       aria-label={row.accessibleName}
-      style={[columnStyles.row, styles.row]}
+      style={styles.row}
     >
       {row.isOwn && <OwnRowFill />}
-      {position !== undefined && (
-        <Text
-          variant="label"
-          color="text2"
-          align="center"
-          style={styles.position}
-        >
-          {position}
-        </Text>
-      )}
-      <View>
-        <Avatar uri={row.agentImageUrl} size={38} shape="rounded" />
-        {player.partyIndex !== undefined && (
-          <PartyDot partyIndex={player.partyIndex} />
+      <View style={columnStyles.row}>
+        {position !== undefined && (
+          <Text
+            variant="label"
+            color="text2"
+            align="center"
+            style={styles.position}
+          >
+            {position}
+          </Text>
         )}
-      </View>
-      <View style={columnStyles.name}>
-        <PlayerNameLine
-          name={row.name}
-          isHidden={row.isHidden}
-          isSelf={false}
-        />
-        <View style={styles.medals}>
-          {player.medals.map(medal => (
-            <MedalTag key={medal} medal={medal} />
-          ))}
+        <View>
+          <Avatar uri={row.agentImageUrl} size={AVATAR_SIZE} shape="rounded" />
+          {player.partyIndex !== undefined && (
+            <PartyDot partyIndex={player.partyIndex} />
+          )}
+        </View>
+        <View style={columnStyles.name}>
+          <PlayerNameLine
+            name={row.name}
+            isHidden={row.isHidden}
+            isSelf={false}
+          />
+          {!hasMedalLine && <View style={styles.medals}>{medalTags}</View>}
+        </View>
+        <View style={styles.figures}>
+          <Text variant="bodySmall" color="text2" isTabular>
+            {row.kda}
+          </Text>
+          {row.headshots && (
+            <Text variant="tag" color="text3">
+              {row.headshots}
+            </Text>
+          )}
+        </View>
+        <View style={[getScoreColumnStyle(match), styles.figures]}>
+          <Text variant="title" isTabular>
+            {row.score}
+          </Text>
+          {row.performanceScore && (
+            <Text variant="tag" color="text3">
+              {row.performanceScore}
+            </Text>
+          )}
         </View>
       </View>
-      <View style={styles.figures}>
-        <Text variant="bodySmall" color="text2" isTabular>
-          {row.kda}
-        </Text>
-        {row.headshots && (
-          <Text variant="tag" color="text3">
-            {row.headshots}
-          </Text>
-        )}
-      </View>
-      <View style={[getScoreColumnStyle(match), styles.figures]}>
-        <Text variant="title" isTabular>
-          {row.score}
-        </Text>
-        {row.performanceScore && (
-          <Text variant="tag" color="text3">
-            {row.performanceScore}
-          </Text>
-        )}
-      </View>
+      {hasMedalLine && (
+        <View style={[styles.medals, styles.medalLine]}>{medalTags}</View>
+      )}
     </View>
   );
 };
@@ -86,10 +98,12 @@ export const PlayerRow = ({ match, player, position }: PlayerRowProps) => {
 const styles = StyleSheet.create({
   row: {
     minHeight: PLAYER_ROW_HEIGHT,
+    justifyContent: 'center',
     paddingLeft: spacing.gutter,
     paddingVertical: 5,
   },
   position: { minWidth: 18 },
   medals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  medalLine: { marginLeft: AVATAR_SIZE + spacing.sm, paddingVertical: 2 },
   figures: { alignItems: 'flex-end' },
 });

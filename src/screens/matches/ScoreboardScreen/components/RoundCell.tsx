@@ -25,6 +25,8 @@ export const ENDING_ICONS = {
   timeout: Timer,
 };
 
+const ICON_COLORS = { won: 'surface', lost: 'loss' } as const;
+
 export const RoundCell = ({ round, roundIndex, player }: RoundCellProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -49,7 +51,7 @@ export const RoundCell = ({ round, roundIndex, player }: RoundCellProps) => {
         <Icon
           icon={medal ? MEDAL_ICONS[medal] : ENDING_ICONS[round.ending]}
           size={13}
-          color={medal || result === 'won' ? 'surface' : 'loss'}
+          color={medal ? 'ink' : ICON_COLORS[result]}
         />
       </View>
       <Text variant="tag" color="text3" align="center" allowFontScaling={false}>
@@ -70,5 +72,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   won: { backgroundColor: colors.win },
   lost: { borderWidth: 1, borderColor: applyAlpha(colors.loss, 0.5) },
-  medal: { backgroundColor: colors.gold },
+  medal: { backgroundColor: colors.goldFill },
 }));

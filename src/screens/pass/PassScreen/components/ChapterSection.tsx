@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '../../../../components/ProgressBar';
 import { Text } from '../../../../components/Text';
+import { useHasLargeText } from '../../../../components/useHasLargeText';
 import { useFormatter } from '../../../../i18n/format';
 import type { Chapter, TrackReward } from '../../../../modules/pass/types';
 import { spacing } from '../../../../theme';
@@ -21,6 +22,7 @@ export const ChapterSection = memo(
     const { t } = useTranslation();
     const { formatNumber } = useFormatter();
     const name = useChapterName(chapter);
+    const width = useHasLargeText() ? '50%' : '33.33%';
 
     return (
       <View style={styles.section}>
@@ -43,7 +45,7 @@ export const ChapterSection = memo(
         <View style={styles.grid}>
           {rewards.map((reward, index) => (
             // An index key lets a recycled section reuse its tiles.
-            <View key={index} style={styles.cell}>
+            <View key={index} style={[styles.cell, { width }]}>
               <RewardTile reward={reward} onPreview={onPreview} />
             </View>
           ))}
@@ -60,5 +62,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     marginHorizontal: -spacing.xs,
   },
-  cell: { width: '33.33%', padding: spacing.xs },
+  cell: { padding: spacing.xs },
 });

@@ -1,14 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Glow } from '../../../../components/Glow';
 import { Picture } from '../../../../components/Picture';
-import { Rings } from '../../../../components/Rings';
+import { PreviewFrame } from '../../../../components/PreviewFrame';
 import type { TrackReward } from '../../../../modules/pass/types';
 import { radii, spacing } from '../../../../theme';
 import { RewardArt } from './RewardArt';
 import { TitlePreview } from './TitlePreview';
 import { useRewardDisplay } from './useRewardDisplay';
-
-const RING_DIAMETERS = [150, 200, 250];
 
 export const RewardPreview = ({ reward }: { reward: TrackReward }) => {
   const { item, name, glowColor } = useRewardDisplay(reward);
@@ -45,23 +42,10 @@ export const RewardPreview = ({ reward }: { reward: TrackReward }) => {
     );
   };
 
-  return (
-    <View style={styles.preview}>
-      <Glow color={glowColor} />
-      <Rings diameters={RING_DIAMETERS} color={glowColor} />
-      {renderContent()}
-    </View>
-  );
+  return <PreviewFrame color={glowColor}>{renderContent()}</PreviewFrame>;
 };
 
 const styles = StyleSheet.create({
-  preview: {
-    minHeight: 264,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.gutter,
-  },
   art: { width: '92%', height: 190 },
   tallCard: { width: 104, height: 248, borderRadius: radii.control },
   cardColumn: { flex: 1, maxWidth: 226, gap: spacing.gutter },

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Rail } from '../../../../components/Rail';
+import { useHasLargeText } from '../../../../components/useHasLargeText';
 import { selectNearbyRewards } from '../../../../modules/pass/passState';
 import type { BattlePass, TrackReward } from '../../../../modules/pass/types';
 import { RewardTile } from './RewardTile';
@@ -9,16 +10,15 @@ interface RewardRailProps {
   onPreview(reward: TrackReward): void;
 }
 
-export const RewardRail = ({ pass, onPreview }: RewardRailProps) => (
-  <Rail>
-    {selectNearbyRewards(pass).map(reward => (
-      <View key={reward.key} style={styles.cell}>
-        <RewardTile reward={reward} onPreview={onPreview} />
-      </View>
-    ))}
-  </Rail>
-);
-
-const styles = StyleSheet.create({
-  cell: { width: 104 },
-});
+export const RewardRail = ({ pass, onPreview }: RewardRailProps) => {
+  const width = useHasLargeText() ? 148 : 104;
+  return (
+    <Rail>
+      {selectNearbyRewards(pass).map(reward => (
+        <View key={reward.key} style={{ width }}>
+          <RewardTile reward={reward} onPreview={onPreview} />
+        </View>
+      ))}
+    </Rail>
+  );
+};

@@ -71,5 +71,6 @@ const useStyles = createThemedStyles(({ typography }) => ({
     textAlign: 'center',
     fontFamily: typography.h3.fontFamily,
     fontSize: typography.h3.fontSize,
+    fontWeight: typography.h3.fontWeight,
   },
 }));

@@ -6,6 +6,7 @@ import { Icon, type IconComponent } from '../../../../components/Icon';
 import { Skeleton } from '../../../../components/Skeleton';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
+import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
 import { spacing } from '../../../../theme';
 
 interface BrowseTileProps extends PropsWithChildren {
@@ -27,27 +28,30 @@ export const BrowseTile = ({
   glowColor,
   onPress,
   children,
-}: BrowseTileProps) => (
-  <Touchable onPress={onPress} style={styles.tile}>
-    <Card style={styles.card}>
-      <View style={styles.art}>
-        <Glow color={glowColor} strength={0.3} style={styles.glow} />
-        {children || <Icon icon={placeholderIcon} size={40} color="text3" />}
-      </View>
-      <Text variant="h3" numberOfLines={1} adjustsFontSizeToFit>
-        {title}
-      </Text>
-      {caption !== undefined && (
-        <Text variant="caption" color="text2">
-          {caption}
+}: BrowseTileProps) => {
+  const titleVariant = useIsNarrowScreen() ? 'title' : 'h3';
+  return (
+    <Touchable onPress={onPress} style={styles.tile}>
+      <Card style={styles.card}>
+        <View style={styles.art}>
+          <Glow color={glowColor} strength={0.3} style={styles.glow} />
+          {children || <Icon icon={placeholderIcon} size={40} color="text3" />}
+        </View>
+        <Text variant={titleVariant} numberOfLines={1} adjustsFontSizeToFit>
+          {title}
         </Text>
-      )}
-      {caption === undefined && !hasFailed && (
-        <Skeleton height={16} width="60%" />
-      )}
-    </Card>
-  </Touchable>
-);
+        {caption !== undefined && (
+          <Text variant="caption" color="text2">
+            {caption}
+          </Text>
+        )}
+        {caption === undefined && !hasFailed && (
+          <Skeleton height={16} width="60%" />
+        )}
+      </Card>
+    </Touchable>
+  );
+};
 
 const styles = StyleSheet.create({
   tile: { flex: 1 },

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     gap: spacing.gutter,
   },
   art: { width: 84, height: 48 },
-  details: { flex: 1, gap: 6 },
+  details: { flex: 1, gap: 6, paddingVertical: spacing.xs },
   labels: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flex: 1 },
 });

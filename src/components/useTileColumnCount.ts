@@ -1,0 +1,4 @@
+import { useHasLargeText } from './useHasLargeText';
+
+/** The number of columns in a grid of small tiles. */
+export const useTileColumnCount = () => (useHasLargeText() ? 2 : 3);
