@@ -108,6 +108,40 @@ test('at most two requests per host are in flight', async () => {
   expect(transport).toHaveBeenCalledTimes(2);
 });
 
+describe('a queued request', () => {
+  const respondAfter = (delayMs: number) => config =>
+    new Promise((resolve, reject) => {
+      const timeout = new AxiosError('timeout', AxiosError.ECONNABORTED);
+      setTimeout(() => reject(timeout), config.timeout);
+      setTimeout(() => resolve(respondWith(200, '{}')(config)), delayMs);
+    });
+
+  test('times out 15 seconds after it was made when the host is silent', async () => {
+    const client = createClient(respondAfter(600_000));
+    const durationsMs = [];
+
+    for (let index = 0; index < 6; index++) {
+      const startedAt = Date.now();
+      client
+        .request(WALLET)
+        .catch(() => durationsMs.push(Date.now() - startedAt));
+      await jest.advanceTimersByTimeAsync(index * 1000);
+    }
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(durationsMs).toEqual(Array(6).fill(15_000));
+  });
+
+  test('keeps its whole timeout while the host answers slowly', async () => {
+    const client = createClient(respondAfter(14_000));
+
+    const requests = Array.from({ length: 6 }, () => client.request(WALLET));
+    await jest.advanceTimersByTimeAsync(42_000);
+
+    await expect(Promise.all(requests)).resolves.toHaveLength(6);
+  });
+});
+
 test('rank requests are limited to a burst of 24 and then 24 a minute', async () => {
   const transport = respondWith(200, '{}');
   const client = createClient(transport);

@@ -48,15 +48,10 @@ export const createApiClient = (
 
   const sendRequest = async (
     endpoint: Endpoint,
+    timeoutMs: number,
     options?: RequestOptions,
   ): Promise<ApiResponse> => {
-    const {
-      method,
-      host,
-      path,
-      params,
-      timeoutMs = DEFAULT_TIMEOUT_MS,
-    } = endpoint;
+    const { method, host, path, params } = endpoint;
     const { status, headers, data } = await http
       .request<string>({
         method,
@@ -110,8 +105,9 @@ export const createApiClient = (
       if (delayMs > 0) {
         await waitForDelay(delayMs);
       }
-      return getHostGate(endpoint.host).runRequest(() =>
-        sendRequest(endpoint, options),
+      return getHostGate(endpoint.host).runRequest(
+        endpoint.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+        timeoutMs => sendRequest(endpoint, timeoutMs, options),
       );
     },
   };
