@@ -37,8 +37,14 @@ export const getSyncStore = memoizeByOwner(({ records }: AccountScope) =>
   }),
 );
 
-/** Mirrors the month buckets that have been requested. Its state changes only after a successful write. */
-export const getArchiveStore = memoizeByOwner(({ records }: AccountScope) => {
+/**
+ * Mirrors the month buckets that have been requested. Its state changes only after a successful write.
+ * `deriveBucket` supplies a replacement for a bucket that is known to exist but cannot be read.
+ */
+export const createArchiveStore = (
+  { records }: AccountScope,
+  deriveBucket: (month: string) => Promise<MonthBucket>,
+) => {
   const store = createStore<ArchiveState>(() => ({
     index: undefined,
     bucketsByMonth: {},
@@ -57,18 +63,20 @@ export const getArchiveStore = memoizeByOwner(({ records }: AccountScope) => {
     return index;
   };
 
-  const readBucket = async (month: string) =>
-    store.getState().bucketsByMonth[month] ??
-    setBucket(
-      month,
-      (await records.read(getMonthRecord(month))) ?? EMPTY_BUCKET,
-    );
+  const restoreBucket = async (month: string) => {
+    const bucket = await deriveBucket(month);
+    await records.writeCache(getMonthRecord(month), bucket);
+    return bucket;
+  };
 
   const rebuildIndex = async () => {
     const index: MonthIndex = {};
     for (const key of await records.listKeys(MONTH_KEY_PREFIX)) {
       const month = key.slice(MONTH_KEY_PREFIX.length);
-      index[month] = listQueueIds(await readBucket(month));
+      index[month] = listQueueIds(
+        (await records.read(getMonthRecord(month))) ??
+          (await restoreBucket(month)),
+      );
     }
     await records.writeCache(monthIndexRecord, index);
     return index;
@@ -77,6 +85,17 @@ export const getArchiveStore = memoizeByOwner(({ records }: AccountScope) => {
   const readIndex = async () =>
     store.getState().index ??
     setIndex((await records.read(monthIndexRecord)) ?? (await rebuildIndex()));
+
+  const replaceMissingBucket = async (month: string) =>
+    month in (await readIndex()) ? restoreBucket(month) : EMPTY_BUCKET;
+
+  const readBucket = async (month: string) =>
+    store.getState().bucketsByMonth[month] ??
+    setBucket(
+      month,
+      (await records.read(getMonthRecord(month))) ??
+        (await replaceMissingBucket(month)),
+    );
 
   /** The index is written first, so an interruption never leaves a bucket unlisted. */
   const writeBucket = async (month: string, bucket: MonthBucket) => {
@@ -113,4 +132,4 @@ export const getArchiveStore = memoizeByOwner(({ records }: AccountScope) => {
         }
       }),
   };
-});
+};

@@ -1,7 +1,7 @@
 import type { AccountScope } from '../../services/account/types';
-import { getArchiveStore } from '../../store/matches.store';
-import { getMatchRecord, MATCH_KEY_PREFIX } from '../../store/matchRecords';
+import { getMatchRecord } from '../../store/matchRecords';
 import { groupBy } from '../../utils/collections';
+import { getArchiveStore, readScoreboards } from './archiveStore';
 import { getMonthKey, mergeBucket } from './buckets';
 import { summarizeMatch } from './summary';
 import type { ArchiveEntry, Match, MonthBucket } from './types';
@@ -20,15 +20,8 @@ const readArchiveEntry = async (
 
 /** Reads every stored match, in id order. */
 export const readArchive = async (scope: AccountScope) => {
-  const entries: ArchiveEntry[] = [];
-  for (const key of await scope.records.listKeys(MATCH_KEY_PREFIX)) {
-    const matchId = key.slice(MATCH_KEY_PREFIX.length);
-    const match = await scope.records.read(getMatchRecord(matchId));
-    if (match) {
-      entries.push(await readArchiveEntry(scope, match));
-    }
-  }
-  return entries;
+  const matches = await readScoreboards(scope);
+  return Promise.all(matches.map(match => readArchiveEntry(scope, match)));
 };
 
 const toBucket = (entries: ArchiveEntry[], puuid: string): MonthBucket => ({

@@ -1,5 +1,5 @@
 import type { AccountScope } from '../../services/account/types';
-import { getArchiveStore, getSyncStore } from '../../store/matches.store';
+import { getSyncStore } from '../../store/matches.store';
 import { ratingChangeSchema } from '../../store/matchRecords';
 import { groupBy } from '../../utils/collections';
 import {
@@ -8,6 +8,7 @@ import {
   PAGE_SIZE,
   ratingUpdatesQuery,
 } from './api';
+import { getArchiveStore } from './archiveStore';
 import { compareNewestFirst, getMonthKey, mergeBucket } from './buckets';
 import { advanceCursor } from './cursor';
 import { isRatedUpdate } from './rating';

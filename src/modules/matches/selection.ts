@@ -1,5 +1,6 @@
 import type { AccountScope } from '../../services/account/types';
-import { getArchiveStore, getSyncStore } from '../../store/matches.store';
+import { getSyncStore } from '../../store/matches.store';
+import { getArchiveStore } from './archiveStore';
 import { compareNewestFirst, listMonths } from './buckets';
 import type {
   ArchiveState,

@@ -1,9 +1,9 @@
 import type { AccountScope } from '../../services/account/types';
 import { endpoints } from '../../services/api/endpoints';
 import { ignoreNotFound } from '../../services/failure';
-import { getArchiveStore } from '../../store/matches.store';
 import { HOUR_MS } from '../../utils/time';
 import { loadCatalogueTable } from '../catalogue/tables';
+import { getArchiveStore } from './archiveStore';
 import { getMonthKey, mergeBucket } from './buckets';
 import { xpResponseSchema } from './schema/xp';
 import type { MatchSummary } from './types';
