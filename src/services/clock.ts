@@ -6,7 +6,12 @@ import type { RecordDatabase } from './storage/types';
 /** The `Date` header has whole seconds; following smaller changes would make the countdown jitter. */
 const OFFSET_TOLERANCE_MS = 2 * SECOND_MS;
 
-const offsetRecord = { key: 'clockOffset', version: 1, schema: z.number() };
+const offsetRecord = {
+  key: 'clockOffset',
+  version: 1,
+  schema: z.number(),
+  isCache: true,
+};
 
 /** Device time corrected by the server offset, which is stored for offline launches. */
 export const createClock = (records: RecordDatabase) => {

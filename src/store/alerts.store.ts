@@ -32,7 +32,7 @@ const shopCheckSchema = z.object({
 export const getShopCheckStore = memoizeByOwner((scope: AccountScope) =>
   createRecordStore(
     scope.records,
-    { key: 'shopCheck', version: 1, schema: shopCheckSchema },
+    { key: 'shopCheck', version: 1, schema: shopCheckSchema, isCache: true },
     { succeededAt: null, notifiedListingKeys: [] },
   ),
 );

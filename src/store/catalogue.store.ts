@@ -15,7 +15,7 @@ export const getCatalogueRecords = memoizeByOwner((services: Services) =>
 export const getEditionStore = memoizeByOwner((services: Services) =>
   createRecordStore<Edition | null>(
     getCatalogueRecords(services),
-    { key: 'edition', version: 1, schema: editionSchema },
+    { key: 'edition', version: 1, schema: editionSchema, isCache: true },
     null,
   ),
 );

@@ -173,10 +173,12 @@ export const monthIndexRecord = {
   key: 'matches/index',
   version: 1,
   schema: z.record(z.string(), z.array(z.string())),
+  isCache: true,
 };
 
 export const syncStateRecord = {
   key: 'matches/sync',
   version: 1,
   schema: syncStateSchema,
+  isCache: true,
 };

@@ -7,7 +7,12 @@ import { createRecordStore } from './createRecordStore';
 export const getWidgetJsonStore = memoizeByOwner((services: Services) =>
   createRecordStore(
     services.deviceRecords,
-    { key: 'widgetJson', version: 1, schema: z.string().nullable() },
+    {
+      key: 'widgetJson',
+      version: 1,
+      schema: z.string().nullable(),
+      isCache: true,
+    },
     null,
   ),
 );

@@ -125,4 +125,5 @@ export const getTableRecord = <Name extends TableName>(
   key: `${getEditionKeyPrefix(editionId)}${name}/${partition}`,
   version: 1,
   schema: z.array(rowSchemasByTable[name]),
+  isCache: true,
 });

@@ -25,6 +25,7 @@ export const defineStoredQuery = <Value>({
     key: `cache/${key.join('/')}`,
     version,
     schema: z.object({ fetchedAt: z.number(), value: schema }),
+    isCache: true,
   };
 
   const storeValue = async (scope: AccountScope, value: Value) => {

@@ -19,6 +19,7 @@ const clientVersionRecord = {
   key: 'clientVersion',
   version: 1,
   schema: clientVersionSchema,
+  isCache: true,
 };
 
 /** Sent until the catalogue has answered once, so that its outage cannot block a sign-in. */

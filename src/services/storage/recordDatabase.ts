@@ -50,7 +50,7 @@ export const createRecordDatabase = (
       return undefined;
     }
     const value = decodeRecord(record, text);
-    if (value === undefined) {
+    if (value === undefined && !record.isCache) {
       // The text is kept under another key, so that the next write cannot destroy it.
       await writeText(`${getQuarantinePrefix(record.key)}${Date.now()}`, text);
       await writeText(record.key, null);
