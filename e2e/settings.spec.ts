@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { SCREEN_TOUR, setUpTour, visitScreen } from '../dev/shared/screenTour';
+import { getTranslator } from '../src/i18n';
 import { findEnglishLabels } from './support/findEnglishLabels';
 import { expect, test } from './support/fixtures';
 
@@ -51,7 +53,10 @@ test('the first frame of a launch has the chosen theme and accent', async ({
     .toEqual([TEXT_COLORS.light, TEAL_ON_LIGHT]);
 });
 
-test('acceptance 12: Language', async ({ app, page }) => {
+test('acceptance 12: Language', async ({ app, page, standIn }) => {
+  test.slow();
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await setUpTour(standIn);
   await app.signIn();
   await app.openSettings();
   expect(await findEnglishLabels(page)).toContain('Accent colour');
@@ -61,12 +66,12 @@ test('acceptance 12: Language', async ({ app, page }) => {
 
   await expect(getTitle(page)).toHaveText('การตั้งค่า');
   await expect.poll(() => findEnglishLabels(page)).toEqual([]);
-  await page.getByRole('button').first().click();
-  for (const tab of ['Shop', 'Loadout', 'Matches', 'Pass', 'More']) {
-    await app.openTab(tab);
-    await expect(
-      page.getByRole('progressbar', { name: 'กำลังโหลด' }),
-    ).toHaveCount(0);
-    await expect.poll(() => findEnglishLabels(page), tab).toEqual([]);
+  const leaderboard = await standIn.getLeaderboard({ region: 'eu' });
+  const playerNames = leaderboard.map(row => row.gameName);
+  for (const screen of SCREEN_TOUR) {
+    await visitScreen(page, getTranslator('th'), screen);
+    await expect
+      .poll(() => findEnglishLabels(page, playerNames), screen.name)
+      .toEqual([]);
   }
 });

@@ -22,7 +22,10 @@ const toWordSequence = (text: string) =>
     .join(' ')} `;
 
 /** The English phrases in the text and accessible names of every mounted screen, for a page in Thai. */
-export const findEnglishLabels = async (page: Page) => {
+export const findEnglishLabels = async (
+  page: Page,
+  playerNames: string[] = [],
+) => {
   const labels = await page
     .locator('#root *')
     .evaluateAll(elements =>
@@ -32,7 +35,12 @@ export const findEnglishLabels = async (page: Page) => {
         ...Array.from(element.childNodes, node => node.nodeValue),
       ]),
     );
-  const pageText = toWordSequence(labels.join(' \n '));
+  const pageText = toWordSequence(
+    playerNames.reduce(
+      (text, name) => text.replaceAll(name, ''),
+      labels.join(' \n '),
+    ),
+  );
   return englishPhrases.filter(phrase =>
     pageText.includes(toWordSequence(phrase)),
   );
