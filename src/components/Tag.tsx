@@ -19,6 +19,7 @@ interface TagProps {
   color?: ColorToken;
   /** A computed color, such as a rarity's; overrides `color`. */
   tint?: string;
+  allowFontScaling?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -45,14 +46,19 @@ const getTagColors = (
 };
 
 export const Tag = (props: TagProps) => {
-  const { label, icon, variant, style } = props;
+  const { label, icon, variant, allowFontScaling, style } = props;
   const { textColor, backgroundColor } = getTagColors(useTheme(), props);
   return (
     <View style={[styles.container, style]}>
       <View style={[styles.tag, { backgroundColor }]}>
         {variant === 'gradient' && <AccentFill />}
         {icon && <Icon icon={icon} size={12} tint={textColor} />}
-        <Text variant="tag" tint={textColor} style={styles.label}>
+        <Text
+          variant="tag"
+          tint={textColor}
+          allowFontScaling={allowFontScaling}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

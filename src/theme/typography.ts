@@ -59,8 +59,13 @@ export type Typography = ReturnType<typeof createTypography>;
 
 export type TextVariant = keyof Typography;
 
-const HEADING_VARIANTS: readonly TextVariant[] = ['display', 'h1', 'h2'];
+const maxHeadingScales: Partial<Record<TextVariant, number>> = {
+  display: 1.25,
+  h1: 1.25,
+  h2: 1.25,
+  h3: 1.5,
+};
 
 /** The limit on the system text size. Headings start large, so they scale less. */
 export const getMaxFontScale = (variant: TextVariant) =>
-  HEADING_VARIANTS.includes(variant) ? 1.25 : 2;
+  maxHeadingScales[variant] ?? 2;

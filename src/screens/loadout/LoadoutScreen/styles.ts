@@ -8,12 +8,18 @@ export const styles = StyleSheet.create({
   weaponsHeader: {
     minHeight: MIN_TARGET_SIZE,
     alignContent: 'center',
+    paddingVertical: spacing.sm,
     marginTop: -6,
     marginBottom: -spacing.gutter,
   },
   weaponCard: { flexGrow: 1, minHeight: WEAPON_CARD_HEIGHT },
   weaponText: { flex: 1, minHeight: 44, justifyContent: 'center' },
-  skinRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  skinRow: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   skinName: { flex: 1 },
   charmSlot: {
     width: '30%',

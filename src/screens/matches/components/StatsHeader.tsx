@@ -88,7 +88,7 @@ export const StatsHeader = memo(({ summaries, caption }: StatsHeaderProps) => {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 20 },
   details: { flex: 1, gap: 6 },
-  figures: { flexDirection: 'row', gap: spacing.sm },
+  figures: { flexDirection: 'row', gap: spacing.gutter },
   figure: { flexGrow: 1, flexShrink: 1, minWidth: 60 },
   captions: {
     flexDirection: 'row',

@@ -7,6 +7,7 @@ import { Picture } from '../../../components/Picture';
 import { Rings } from '../../../components/Rings';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
+import { useHasShortLines } from '../../../components/useHasShortLines';
 import { useFormatter } from '../../../i18n/format';
 import type { Bundle } from '../../../modules/shop/types';
 import { useWishlist } from '../../../modules/wishlist/hooks';
@@ -31,6 +32,7 @@ export const BundleCard = ({ bundle }: { bundle: Bundle }) => {
   const { t } = useTranslation();
   const { formatNumber, formatDecimal } = useFormatter();
   const { accent } = useTheme();
+  const hasShortLines = useHasShortLines();
   const { discountPercent } = bundle;
   const percent = Number.isInteger(discountPercent)
     ? formatNumber(discountPercent)
@@ -69,7 +71,7 @@ export const BundleCard = ({ bundle }: { bundle: Bundle }) => {
           />
           <TimeLeft endsAt={bundle.endsAt} />
         </View>
-        <View style={styles.art}>
+        <View style={[styles.art, hasShortLines && styles.narrowArt]}>
           <Glow color={accent.glow} strength={0.4} style={styles.glow} />
           <Rings
             diameters={RING_DIAMETERS}
@@ -109,6 +111,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   art: { width: '48%', height: 108 },
+  narrowArt: { width: '38%' },
   glow: { inset: -spacing.xl },
   picture: { flex: 1, marginVertical: -2, transform: [{ rotate: '-10deg' }] },
 });

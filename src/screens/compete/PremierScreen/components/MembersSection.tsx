@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { TextButton } from '../../../../components/TextButton';
-import { useHasLargeText } from '../../../../components/useHasLargeText';
-import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
+import { useHasShortLines } from '../../../../components/useHasShortLines';
 import { useMemberNames } from '../../../../modules/premier/hooks';
 import type { PremierMember } from '../../../../modules/premier/types';
 import { spacing } from '../../../../theme';
@@ -13,9 +12,7 @@ import { MemberTile } from './MemberTile';
 export const MembersSection = ({ members }: { members: PremierMember[] }) => {
   const { t } = useTranslation();
   const { data: names, failure, reload } = useMemberNames(members);
-  const isNarrow = useIsNarrowScreen();
-  const hasLargeText = useHasLargeText();
-  const width = isNarrow || hasLargeText ? '100%' : '50%';
+  const width = useHasShortLines() ? '100%' : '50%';
 
   return (
     <View style={premierStyles.section}>

@@ -5,6 +5,7 @@ import { CardFace } from '../../../../components/CardFace';
 import { RarityIcon } from '../../../../components/RarityIcon';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
+import { useHasShortLines } from '../../../../components/useHasShortLines';
 import { useRarityName } from '../../../../components/useRarityName';
 import { canHoldCharm } from '../../../../modules/loadout/charms';
 import type { Gun, GunTables } from '../../../../modules/loadout/types';
@@ -26,6 +27,7 @@ export const WeaponCard = memo(({ gun, tables, onOpen }: WeaponCardProps) => {
     tables,
   );
   const rarityName = useRarityName(rarity);
+  const hasShortLines = useHasShortLines();
   const hasCharmSlot = canHoldCharm(gun.weaponId);
   const labelParts = [
     weaponName,
@@ -33,6 +35,20 @@ export const WeaponCard = memo(({ gun, tables, onOpen }: WeaponCardProps) => {
     rarity && rarityName,
     hasCharmSlot && (charm?.name ?? t('loadout.picker.noCharm')),
   ];
+
+  const skinRow = (
+    <View style={styles.skinRow}>
+      {rarity && <RarityIcon rarity={rarity} size={12} />}
+      <Text
+        variant="caption"
+        color="text2"
+        numberOfLines={1}
+        style={styles.skinName}
+      >
+        {removeWeaponName(skinName, weaponName)}
+      </Text>
+    </View>
+  );
 
   return (
     <Touchable
@@ -50,19 +66,10 @@ export const WeaponCard = memo(({ gun, tables, onOpen }: WeaponCardProps) => {
               <Text variant="title" numberOfLines={2}>
                 {weaponName}
               </Text>
-              <View style={styles.skinRow}>
-                {rarity && <RarityIcon rarity={rarity} size={12} />}
-                <Text
-                  variant="caption"
-                  color="text2"
-                  numberOfLines={1}
-                  style={styles.skinName}
-                >
-                  {removeWeaponName(skinName, weaponName)}
-                </Text>
-              </View>
+              {!hasShortLines && skinRow}
             </View>
             {hasCharmSlot && <CharmSlot charm={charm} />}
+            {hasShortLines && skinRow}
           </>
         }
       />

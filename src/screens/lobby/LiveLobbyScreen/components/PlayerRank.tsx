@@ -1,24 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../components/Text';
-import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
+import { useHasShortLines } from '../../../../components/useHasShortLines';
 import { useTierName } from '../../../../modules/rank/hooks';
 import { RankBadge } from '../../../shared/rank/RankBadge';
 
 export const PlayerRank = ({ tier }: { tier: number }) => {
-  const isNarrow = useIsNarrowScreen();
+  const isStacked = useHasShortLines();
   const tierName = useTierName(tier);
 
   return (
-    <View style={[styles.rank, isNarrow && styles.stacked]}>
+    <View style={[styles.rank, isStacked && styles.stacked]}>
       <Text
-        variant={isNarrow ? 'tag' : 'caption'}
+        variant={isStacked ? 'tag' : 'caption'}
         color="text2"
         align="right"
         style={styles.name}
       >
         {tierName}
       </Text>
-      <RankBadge tier={tier} size={isNarrow ? 26 : 32} />
+      <RankBadge tier={tier} size={isStacked ? 26 : 32} />
     </View>
   );
 };

@@ -7,6 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { Tag } from '../../../../components/Tag';
 import type { Medal } from '../../../../modules/matches/types';
 
+interface MedalTagProps {
+  medal: Medal;
+  allowFontScaling?: boolean;
+}
+
 export const MEDAL_ICONS = {
   mvp: Trophy,
   teamMvp: Award,
@@ -15,7 +20,7 @@ export const MEDAL_ICONS = {
   topFrag: Target,
 };
 
-export const MedalTag = ({ medal }: { medal: Medal }) => {
+export const MedalTag = ({ medal, allowFontScaling }: MedalTagProps) => {
   const { t } = useTranslation();
   return (
     <Tag
@@ -23,6 +28,7 @@ export const MedalTag = ({ medal }: { medal: Medal }) => {
       icon={MEDAL_ICONS[medal]}
       variant={medal === 'mvp' ? 'solid' : 'soft'}
       color={medal === 'mvp' || medal === 'teamMvp' ? 'gold' : 'accent'}
+      allowFontScaling={allowFontScaling}
     />
   );
 };

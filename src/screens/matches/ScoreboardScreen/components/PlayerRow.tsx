@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../../components/Avatar';
 import { Text } from '../../../../components/Text';
 import { useHasLargeText } from '../../../../components/useHasLargeText';
-import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
+import { useHasShortLines } from '../../../../components/useHasShortLines';
 import type { Match, MatchPlayer } from '../../../../modules/matches/types';
 import { spacing } from '../../../../theme';
 import { OwnRowFill } from '../../../shared/OwnRowFill';
@@ -26,13 +26,24 @@ const AVATAR_SIZE = 38;
 
 export const PlayerRow = ({ match, player, position }: PlayerRowProps) => {
   const row = usePlayerLabels(match, player, position);
-  const isNarrow = useIsNarrowScreen();
   const hasLargeText = useHasLargeText();
-  const maxInlineMedalCount = isNarrow || hasLargeText ? 0 : 2;
+  const maxInlineMedalCount = useHasShortLines() ? 0 : 2;
   const hasMedalLine = player.medals.length > maxInlineMedalCount;
   const medalTags = player.medals.map(medal => (
     <MedalTag key={medal} medal={medal} />
   ));
+  const kdaFigures = (
+    <View style={!hasLargeText && styles.figures}>
+      <Text variant="bodySmall" color="text2" isTabular>
+        {row.kda}
+      </Text>
+      {row.headshots && (
+        <Text variant="tag" color="text3">
+          {row.headshots}
+        </Text>
+      )}
+    </View>
+  );
 
   return (
     <View
@@ -65,18 +76,10 @@ export const PlayerRow = ({ match, player, position }: PlayerRowProps) => {
             isHidden={row.isHidden}
             isSelf={false}
           />
+          {hasLargeText && kdaFigures}
           {!hasMedalLine && <View style={styles.medals}>{medalTags}</View>}
         </View>
-        <View style={styles.figures}>
-          <Text variant="bodySmall" color="text2" isTabular>
-            {row.kda}
-          </Text>
-          {row.headshots && (
-            <Text variant="tag" color="text3">
-              {row.headshots}
-            </Text>
-          )}
-        </View>
+        {!hasLargeText && kdaFigures}
         <View style={[getScoreColumnStyle(match), styles.figures]}>
           <Text variant="title" isTabular>
             {row.score}

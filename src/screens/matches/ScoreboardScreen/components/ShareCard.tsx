@@ -71,7 +71,7 @@ export const ShareCard = ({ content, onPictureLoadEnd }: ShareCardProps) => {
         <View style={styles.medals}>
           {content.medals.map(medal => (
             <View key={medal} style={styles.medal}>
-              <MedalTag medal={medal} />
+              <MedalTag medal={medal} allowFontScaling={false} />
             </View>
           ))}
         </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../../../components/RowGroup';
 import { Skeleton } from '../../../../components/Skeleton';
 import { Text } from '../../../../components/Text';
+import { useHasLargeText } from '../../../../components/useHasLargeText';
 import type {
   Match,
   ScoreboardSection,
@@ -27,6 +28,7 @@ const TITLE_COLORS: Partial<Record<ScoreboardSection['kind'], ColorToken>> = {
 
 export const TeamSection = ({ match, section }: TeamSectionProps) => {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const title = t(`matches.scoreboard.sections.${section.kind}`);
 
   return (
@@ -40,9 +42,11 @@ export const TeamSection = ({ match, section }: TeamSectionProps) => {
         >
           {title}
         </Text>
-        <Text aria-hidden variant="caption" color="text2">
-          {t('matches.kda')}
-        </Text>
+        {!hasLargeText && (
+          <Text aria-hidden variant="caption" color="text2">
+            {t('matches.kda')}
+          </Text>
+        )}
         <Text
           aria-hidden
           variant="caption"

@@ -6,7 +6,7 @@ import { Icon, type IconComponent } from '../../../../components/Icon';
 import { Skeleton } from '../../../../components/Skeleton';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
-import { useIsNarrowScreen } from '../../../../components/useIsNarrowScreen';
+import { useHasShortLines } from '../../../../components/useHasShortLines';
 import { spacing } from '../../../../theme';
 
 interface BrowseTileProps extends PropsWithChildren {
@@ -29,7 +29,7 @@ export const BrowseTile = ({
   onPress,
   children,
 }: BrowseTileProps) => {
-  const titleVariant = useIsNarrowScreen() ? 'title' : 'h3';
+  const titleVariant = useHasShortLines() ? 'title' : 'h3';
   return (
     <Touchable onPress={onPress} style={styles.tile}>
       <Card style={styles.card}>

@@ -24,12 +24,13 @@ export const RankSummary = ({ tier, rr }: Rating) => {
       {isRankedTier(tier) && (
         <View style={styles.rating}>
           {goal && (
-            <ProgressBar
-              progress={rr / goal.rr}
-              label={ratingLabel}
-              color="white"
-              style={styles.ratingBar}
-            />
+            <View aria-hidden style={styles.ratingBar}>
+              <ProgressBar
+                progress={rr / goal.rr}
+                label={ratingLabel}
+                color="white"
+              />
+            </View>
           )}
           <Text variant="caption">{ratingLabel}</Text>
         </View>
