@@ -60,6 +60,21 @@ test('a transport failure does not expose the request headers', async () => {
   expect(inspect(failure, { depth: null })).not.toContain('secret');
 });
 
+test.each([
+  ['timeout', 'timeout'],
+  ['Unable to resolve host', 'offline'],
+])('the Android network error "%s" fails as %s', async (responseText, kind) => {
+  const client = createClient(config =>
+    Promise.reject(
+      new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, {
+        responseText,
+      }),
+    ),
+  );
+
+  await expect(client.request(WALLET)).rejects.toMatchObject({ kind });
+});
+
 test('nothing is sent offline', async () => {
   const transport = respondWith(200, '{}');
   onlineManager.setOnline(false);

@@ -42,9 +42,14 @@ export const classifyResponse = (
   return body === undefined ? 'unreadable' : null;
 };
 
+const isTimeout = ({ code, request }: AxiosError) =>
+  code === AxiosError.ECONNABORTED ||
+  code === AxiosError.ETIMEDOUT ||
+  // Android reports OkHttp's call timeout as a network error, with its message as the response.
+  request?.responseText === 'timeout';
+
 export const classifyTransportError = (error: unknown): FailureKind => {
-  const code = isAxiosError(error) ? error.code : undefined;
-  if (code === AxiosError.ECONNABORTED || code === AxiosError.ETIMEDOUT) {
+  if (isAxiosError(error) && isTimeout(error)) {
     return 'timeout';
   }
   return isCancel(error) ? 'aborted' : 'offline';
