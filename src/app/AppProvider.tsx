@@ -13,6 +13,15 @@ import { AppTasks } from './AppTasks';
 import { StartupGate } from './StartupGate';
 import { subscribeToSystemState } from './systemState';
 
+/**
+ * `initialWindowMetrics` is null when iOS launches the app in the background. Without metrics the
+ * provider renders no children until a native layout, so the background task would not start.
+ */
+const WINDOWLESS_METRICS = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 export const AppProvider = ({
   children,
   ...environment
@@ -23,7 +32,9 @@ export const AppProvider = ({
     <ServicesContext value={getServices(environment)}>
       <DeviceContext value={environment.device}>
         <GestureHandlerRootView>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <SafeAreaProvider
+            initialMetrics={initialWindowMetrics ?? WINDOWLESS_METRICS}
+          >
             <StartupGate>
               {children}
               <AppTasks />
