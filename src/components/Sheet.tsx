@@ -25,6 +25,8 @@ const SPRING_CONFIG = {
 };
 const SCREEN_HEADER_HEIGHT = 60;
 const TALL_SNAP_POINTS = ['100%'];
+/** By default the sheet also takes horizontal drags, which stops a `Rail` from scrolling on Android. */
+const DRAG_ACTIVATION_OFFSETS: [number, number] = [-8, 8];
 
 const ModalContainer = ({ children }: PropsWithChildren) => {
   const styles = useStyles();
@@ -71,6 +73,7 @@ const OpenSheet = ({
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
       enablePanDownToClose={canSwipeToClose}
+      activeOffsetY={DRAG_ACTIVATION_OFFSETS}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       animationConfigs={SPRING_CONFIG}
