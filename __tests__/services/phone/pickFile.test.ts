@@ -1,8 +1,13 @@
-import { readFile } from '@dr.pogodin/react-native-fs';
+import { copyFile, unlink } from '@dr.pogodin/react-native-fs';
 import { pick } from '@react-native-documents/picker';
 import { pickFile } from '../../../src/services/phone/pickFile';
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({ readFile: jest.fn() }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/caches',
+  copyFile: jest.fn(),
+  stat: async () => ({ size: 0 }),
+  unlink: jest.fn(async () => undefined),
+}));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: error => 'code' in error,
@@ -16,7 +21,7 @@ test('reports the size without reading the file', async () => {
   pick.mockResolvedValue([{ uri: 'file:///backup.json', size: 2e8 }]);
 
   expect((await pickFile()).sizeBytes).toBe(2e8);
-  expect(readFile).not.toHaveBeenCalled();
+  expect(copyFile).not.toHaveBeenCalled();
 });
 
 test.each([
@@ -26,7 +31,18 @@ test.each([
   pick.mockResolvedValue([{ uri, size: 2 }]);
 
   await (await pickFile()).readText();
-  expect(readFile).toHaveBeenCalledWith(expectedPath, 'utf8');
+  expect(copyFile).toHaveBeenCalledWith(expectedPath, '/caches/picked-file');
+});
+
+test('deletes a partial copy after a failure', async () => {
+  pick.mockResolvedValue([{ uri: 'file:///backup.json', size: 2 }]);
+  copyFile.mockImplementationOnce(async () => {
+    unlink.mockClear();
+    throw new Error('ENOSPC');
+  });
+
+  await expect((await pickFile()).readText()).rejects.toThrow('ENOSPC');
+  expect(unlink).toHaveBeenCalledWith('/caches/picked-file');
 });
 
 test('resolves to null when the picker is dismissed', async () => {

@@ -4,11 +4,11 @@ import {
   mkdir,
   moveFile,
   unlink,
-  writeFile,
 } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 import type { Sharing } from '../device/types';
+import { writeTextFile } from './textFiles';
 
 const SHARE_DIRECTORY = `${CachesDirectoryPath}/share`;
 
@@ -42,7 +42,7 @@ export const sharing: Sharing = {
   },
   shareJsonFile: async (json, fileName) => {
     const path = await prepareSharePath(fileName);
-    await writeFile(path, json, 'utf8');
+    await writeTextFile(path, json);
     return openShareSheet(path, 'application/json');
   },
 };
