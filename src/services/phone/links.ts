@@ -18,8 +18,10 @@ const getNotificationLink = (notification: Notification | undefined) => {
 
 const handleNotificationEvent = async ({ type, detail }: Event) => {
   const link = getNotificationLink(detail.notification);
-  if (type === EventType.PRESS && link !== null) {
+  if (type === EventType.PRESS && link !== null && listeners.size > 0) {
     emitLink(link);
+    // Android keeps a press until it is read, and would report it again at the next launch.
+    await notifee.getInitialNotification();
   }
 };
 
