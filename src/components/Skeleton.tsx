@@ -30,13 +30,17 @@ export const Skeleton = ({
   const sweepStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: `${(progress?.get() ?? 0) * 200 - 100}%` }],
   }));
+  // Translucent in the dark themes, where an opaque shape would be darker than the page's glow.
+  const backgroundColor = isDark
+    ? applyAlpha(colors.text3, 0.15)
+    : colors.raised;
   const sweepOpacities = [0, isDark ? 0.06 : 0.6, 0];
 
   return (
     <View
       style={[
         styles.shape,
-        { width, height, borderRadius: radius, backgroundColor: colors.raised },
+        { width, height, borderRadius: radius, backgroundColor },
         style,
       ]}
     >

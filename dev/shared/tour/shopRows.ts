@@ -18,7 +18,7 @@ const revealOffers: Step = async (page, t) => {
     await button.click();
   }
   const firstCardBack = page.getByRole('button', {
-    name: t('shop.daily.reveal', { position: 1, rarity: '' }),
+    name: new RegExp(`^${t('shop.daily.reveal', { position: 1, rarity: '' })}`),
   });
   await firstCardBack.waitFor({ state: 'detached' });
 };

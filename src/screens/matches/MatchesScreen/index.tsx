@@ -32,6 +32,7 @@ export const MatchesScreen = () => {
         <IconButton
           icon={ChartColumn}
           label={t('matches.breakdown.open')}
+          isDisabled={resource.data === undefined}
           onPress={() => navigation.navigate('MatchStats')}
         />
       }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../i18n/format';
@@ -16,12 +16,17 @@ interface StatsHeaderProps {
   caption: 'lastMatches' | 'savedMatches';
 }
 
-const Figure = ({ label, value }: { label: string; value: string }) => (
+interface FigureProps extends Pick<ViewProps, 'style'> {
+  label: string;
+  value: string;
+}
+
+const Figure = ({ label, value, style }: FigureProps) => (
   <View
     accessible
     role="group"
     aria-label={`${label} ${value}`}
-    style={styles.figure}
+    style={[styles.figure, style]}
   >
     <Text variant="h2">{value}</Text>
     <Text variant="caption" color="text2">
@@ -62,6 +67,7 @@ export const StatsHeader = memo(({ summaries, caption }: StatsHeaderProps) => {
           <Figure
             label={t('matches.stats.combatScore')}
             value={labels.formatScore(stats.meanCombatScore)}
+            style={styles.wrappingFigure}
           />
         </View>
         <OutcomeStrip
@@ -86,10 +92,11 @@ export const StatsHeader = memo(({ summaries, caption }: StatsHeaderProps) => {
 });
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 20 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1, gap: 6 },
   figures: { flexDirection: 'row', gap: spacing.gutter },
-  figure: { flexGrow: 1, flexShrink: 1, minWidth: 60 },
+  figure: { flexGrow: 1, minWidth: 48 },
+  wrappingFigure: { flexShrink: 1 },
   captions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

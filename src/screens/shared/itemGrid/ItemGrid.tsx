@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { ScrollList } from '../../../components/ScrollList';
 import { SkeletonGrid } from '../../../components/SkeletonGrid';
-import { useTileColumnCount } from '../../../components/useTileColumnCount';
+import { useHasShortLines } from '../../../components/useHasShortLines';
 import type { ItemListing } from '../../../modules/collection/types';
 import { radii, spacing } from '../../../theme';
 import { AccessoryTile } from './AccessoryTile';
@@ -19,6 +19,8 @@ interface ItemGridProps {
   empty: ReactNode;
   onRefresh(): Promise<unknown>;
 }
+
+const useColumnCount = () => (useHasShortLines() ? 2 : 3);
 
 const getItemKey = (item: ItemListing) => item.id;
 const getItemType = (item: ItemListing) => item.kind;
@@ -53,7 +55,7 @@ export const ItemGrid = ({
     },
     [hasOwnedMarks],
   );
-  const columnCount = useTileColumnCount();
+  const columnCount = useColumnCount();
 
   return (
     <ScrollList
@@ -72,7 +74,7 @@ export const ItemGrid = ({
 export const ItemGridSkeleton = () => (
   <SkeletonGrid
     rowCount={5}
-    columnCount={useTileColumnCount()}
+    columnCount={useColumnCount()}
     height={116}
     radius={radii.tile}
     gap={spacing.sm}

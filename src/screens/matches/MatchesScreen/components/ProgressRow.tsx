@@ -78,12 +78,14 @@ export const ProgressRow = memo(
           )}
         </View>
         <View style={styles.details}>
-          <Text variant="title">
-            {title}
+          <View style={styles.titleLine}>
+            <Text variant="title">{title}</Text>
             {standing && (
-              <Text variant="caption" color="text2">{`  ${standing}`}</Text>
+              <Text variant="caption" color="text2">
+                {standing}
+              </Text>
             )}
-          </Text>
+          </View>
           <Text variant="caption" color="text2">
             {result}
           </Text>
@@ -122,5 +124,11 @@ export const ProgressRow = memo(
 const styles = StyleSheet.create({
   badge: { width: BADGE_SIZE, alignItems: 'center' },
   details: { flex: 1, gap: 2 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
   gains: { alignItems: 'flex-end', gap: 2 },
 });

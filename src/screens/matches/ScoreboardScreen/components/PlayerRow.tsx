@@ -27,8 +27,10 @@ const AVATAR_SIZE = 38;
 export const PlayerRow = ({ match, player, position }: PlayerRowProps) => {
   const row = usePlayerLabels(match, player, position);
   const hasLargeText = useHasLargeText();
-  const maxInlineMedalCount = useHasShortLines() ? 0 : 2;
-  const hasMedalLine = player.medals.length > maxInlineMedalCount;
+  const hasShortLines = useHasShortLines();
+  const maxInlineMedalCount = match.isRoundBased ? 2 : 1;
+  const hasMedalLine =
+    player.medals.length > (hasShortLines ? 0 : maxInlineMedalCount);
   const medalTags = player.medals.map(medal => (
     <MedalTag key={medal} medal={medal} />
   ));
