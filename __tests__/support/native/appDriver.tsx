@@ -6,7 +6,11 @@ import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import { App } from '../../../App';
 import type { Username } from '../../../dev/stand-in/client/logins';
 import { setUpHarness } from '../harness';
-import { advanceUntil, setUpVirtualTime } from './virtualTime';
+import {
+  advanceUntil,
+  setUpVirtualTime,
+  waitForResponses,
+} from './virtualTime';
 
 const CONSOLE_METHODS = ['debug', 'log', 'info', 'warn', 'error'] as const;
 
@@ -17,6 +21,7 @@ export const setUpApp = () => {
   const harness = setUpHarness();
   setUpVirtualTime();
   let consoleLines: string[];
+  let networkState: { isConnected: boolean };
 
   const MediaView = ({ uri }) => {
     app.displayedUrls.add(uri);
@@ -29,11 +34,7 @@ export const setUpApp = () => {
     displayedUrls: new Set<string>(),
     prefetchedUrls: new Set<string>(),
 
-    /** Starts the app, or restarts it on the same phone. */
     launch: () => {
-      if (screen.isDetached !== true) {
-        screen.unmount();
-      }
       const { transport, device } = harness.createEnvironment();
       render(
         <>
@@ -53,6 +54,11 @@ export const setUpApp = () => {
           />
         </>,
       );
+    },
+
+    stop: async () => {
+      screen.unmount();
+      await waitForResponses();
     },
 
     /** Presses the first match, once there is one. */
@@ -80,7 +86,10 @@ export const setUpApp = () => {
     },
 
     setConnected: (isConnected: boolean) =>
-      act(() => NetInfo.addEventListener.mock.lastCall[0]({ isConnected })),
+      act(() => {
+        networkState = { isConnected };
+        NetInfo.addEventListener.mock.lastCall?.[0](networkState);
+      }),
 
     setAppState: (state: 'active' | 'background') =>
       act(() => {
@@ -96,13 +105,20 @@ export const setUpApp = () => {
   beforeEach(() => {
     AppState.currentState = 'active';
     AppState.addEventListener.mockClear();
+    networkState = { isConnected: true };
+    NetInfo.addEventListener.mockReset().mockImplementation(listener => {
+      listener(networkState);
+      return () => {};
+    });
     app.displayedUrls.clear();
     app.prefetchedUrls.clear();
     consoleLines = [];
     for (const method of CONSOLE_METHODS) {
       jest
         .spyOn(console, method)
-        .mockImplementation((...values) => consoleLines.push(format(...values)));
+        .mockImplementation((...values) =>
+          consoleLines.push(format(...values)),
+        );
     }
   });
   afterEach(() => expect(consoleLines).toEqual([]));

@@ -28,7 +28,7 @@ export const setUpVirtualTime = () => {
   });
 };
 
-const waitForResponses = async () => {
+export const waitForResponses = async () => {
   do {
     await Promise.allSettled([...pendingRequests]);
     await flushTasks();
