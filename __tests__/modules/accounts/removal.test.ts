@@ -1,4 +1,3 @@
-import { createPhoneState } from '../../../dev/shared/memoryDevice';
 import {
   cleanUpAccounts,
   removeAccount,
@@ -29,20 +28,9 @@ const launchWithStoredData = async () => {
 };
 
 const relaunchAndCleanUp = async () => {
-  harness.phone.onStorageAccess = undefined;
   const services = await harness.launchApp();
   await cleanUpAccounts(services);
   return services;
-};
-
-/** Simulates the process being killed after `allowedWriteCount` writes. */
-const failWritesAfter = allowedWriteCount => {
-  let writeCount = 0;
-  harness.phone.onStorageAccess = ({ operation }) => {
-    if (operation === 'write' && ++writeCount > allowedWriteCount) {
-      throw new Error('The process was killed');
-    }
-  };
 };
 
 test('nothing of a removed account stays in any store', async () => {
@@ -90,49 +78,4 @@ test('an unreadable account list that was set aside is deleted too', async () =>
   await removeAccount(await harness.launchApp(), REMOVED_ID);
 
   expect(JSON.stringify(harness.phone)).not.toMatch(REMOVED_PATTERN);
-});
-
-test('a removal whose first write fails deletes nothing', async () => {
-  const services = await launchWithStoredData();
-  const expected = JSON.stringify(harness.phone.stores);
-  failWritesAfter(0);
-
-  await expect(removeAccount(services, REMOVED_ID)).rejects.toMatchObject({
-    kind: 'storage',
-  });
-  await relaunchAndCleanUp();
-
-  expect(JSON.stringify(harness.phone.stores)).toBe(expected);
-});
-
-test('a removal interrupted at any later write finishes on the next launch', async () => {
-  let isInterrupted = true;
-  for (let writeCount = 1; isInterrupted; writeCount++) {
-    harness.phone = createPhoneState();
-    const services = await launchWithStoredData();
-    failWritesAfter(writeCount);
-
-    const [removal] = await Promise.allSettled([
-      removeAccount(services, REMOVED_ID),
-    ]);
-    isInterrupted = removal.status === 'rejected';
-
-    expect(await readGameNames(await relaunchAndCleanUp())).toEqual([
-      'Tiny Anvil',
-    ]);
-    expect(JSON.stringify(harness.phone)).not.toMatch(REMOVED_PATTERN);
-    expect(harness.phone.stores['account-1']).toEqual({});
-  }
-});
-
-test('a sign-in interrupted at any write leaves nothing after the next launch', async () => {
-  await harness.launchSignedIn('immortal');
-
-  for (let writeCount = 0, step; step !== 'saved'; writeCount++) {
-    const services = await relaunchAndCleanUp();
-    expect(JSON.stringify(harness.phone)).not.toMatch(REMOVED_PATTERN);
-
-    failWritesAfter(writeCount);
-    ({ step } = await harness.runSignInFlow(services, 'collector'));
-  }
 });

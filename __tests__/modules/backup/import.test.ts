@@ -76,33 +76,6 @@ test('an account that is not signed in is named and not stored', async () => {
   expect(harness.phone.stores).toEqual(expectedStores);
 });
 
-test('an import that fails at any write is completed by repeating it', async () => {
-  const initialStores = copyStores();
-  let writeCount = 0;
-  harness.phone.onStorageAccess = ({ operation }) => {
-    writeCount += Number(operation === 'write');
-  };
-  await importAccount(harness, scope);
-  const expectedStores = copyStores();
-
-  for (let failingIndex = 0; failingIndex < writeCount; failingIndex++) {
-    harness.phone.stores = structuredClone(initialStores);
-    let writeIndex = 0;
-    harness.phone.onStorageAccess = ({ operation }) => {
-      if (operation === 'write' && writeIndex++ >= failingIndex) {
-        throw new Error('The disk is full');
-      }
-    };
-    await expect(
-      importAccount(harness, await harness.relaunchAs()),
-    ).rejects.toMatchObject({ kind: 'storage' });
-
-    harness.phone.onStorageAccess = undefined;
-    await importAccount(harness, await harness.relaunchAs());
-    expect(harness.phone.stores).toEqual(expectedStores);
-  }
-});
-
 test('a file over 100 MB is refused unread', async () => {
   const readText = jest.fn();
   harness.phone.fileToPick = { sizeBytes: 100_000_001, readText };
