@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { ItemTile } from '../../src/components/ItemTile';
 import { Picture } from '../../src/components/Picture';
 import { Price } from '../../src/components/Price';
 import { ProgressBar } from '../../src/components/ProgressBar';
+import { Text } from '../../src/components/Text';
 import { renderComponent } from './renderComponent';
 
 const queryImage = () =>
@@ -59,4 +61,10 @@ test('an ItemTile includes its rarity in its accessible name', () => {
   expect(screen.getByRole('button')).toHaveAccessibleName(
     'Sunsworn, Knife, Ultra',
   );
+});
+
+test('text that shrinks to fit has no fixed line height', () => {
+  renderComponent(<Text adjustsFontSizeToFit>Shop</Text>);
+  const { style } = screen.getByText('Shop').props;
+  expect(StyleSheet.flatten(style).lineHeight).toBeUndefined();
 });

@@ -38,6 +38,7 @@ export const Text = ({
         typography[variant],
         { color: tint ?? colors[color], textAlign: align },
         isTabular && styles.tabular,
+        props.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
     />
@@ -46,4 +47,6 @@ export const Text = ({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  // iOS shrinks the font but not a fixed line, so a frame that rounds down would reduce it to 4 points.
+  fitted: { lineHeight: undefined },
 });
