@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { createThemedStyles, radii, useTheme } from '../theme';
 import { GradientFill } from './GradientFill';
+import { IsInSheetContext } from './layoutContexts';
 import { IsOverArtContext } from './OverArt';
 
 interface GlassProps extends ViewProps {
@@ -14,9 +15,11 @@ export const Glass = ({
   children,
   ...props
 }: GlassProps) => {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const styles = useStyles();
   const isOverArt = useContext(IsOverArtContext);
+  // White glass would not show on a white sheet.
+  const isOnWhite = useContext(IsInSheetContext) && !isDark;
   return (
     <View
       {...props}
@@ -30,7 +33,11 @@ export const Glass = ({
       {!isOverArt && (
         <GradientFill
           direction="vertical"
-          colors={[colors.glassTop, colors.glassBottom]}
+          colors={
+            isOnWhite
+              ? [colors.bg, colors.raised]
+              : [colors.glassTop, colors.glassBottom]
+          }
         />
       )}
       {children}

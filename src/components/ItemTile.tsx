@@ -64,7 +64,7 @@ export const ItemTile = ({
         isTilted={variant === 'weapon'}
         style={styles[`${variant}Art`]}
       />
-      <Text variant="labelSmall" align={align} numberOfLines={2}>
+      <Text variant="labelSmall" align={align} numberOfLines={3}>
         {title}
       </Text>
       <View style={styles.footer}>

@@ -1,7 +1,9 @@
+import Package from 'lucide-react-native/icons/package';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Glow } from '../../../components/Glow';
 import { GradientFill } from '../../../components/GradientFill';
+import { Icon } from '../../../components/Icon';
 import { OverArt } from '../../../components/OverArt';
 import { Picture } from '../../../components/Picture';
 import { Rings } from '../../../components/Rings';
@@ -33,6 +35,7 @@ export const BundleCard = ({ bundle }: { bundle: Bundle }) => {
   const { formatNumber, formatDecimal } = useFormatter();
   const { accent } = useTheme();
   const hasShortLines = useHasShortLines();
+  const picturedItems = listPicturedItems(bundle);
   const { discountPercent } = bundle;
   const percent = Number.isInteger(discountPercent)
     ? formatNumber(discountPercent)
@@ -78,7 +81,8 @@ export const BundleCard = ({ bundle }: { bundle: Bundle }) => {
             color={fixedColors.white}
             strength={0.2}
           />
-          {listPicturedItems(bundle).map(item => (
+          {picturedItems.length === 0 && <Icon icon={Package} size={40} />}
+          {picturedItems.map(item => (
             <Picture
               key={item.itemId}
               uri={item.imageUrl}
@@ -110,8 +114,18 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginBottom: spacing.xs,
   },
-  art: { width: '48%', height: 108 },
+  art: {
+    width: '48%',
+    height: 108,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   narrowArt: { width: '38%' },
   glow: { inset: -spacing.xl },
-  picture: { flex: 1, marginVertical: -2, transform: [{ rotate: '-10deg' }] },
+  picture: {
+    flex: 1,
+    alignSelf: 'stretch',
+    marginVertical: -2,
+    transform: [{ rotate: '-10deg' }],
+  },
 });

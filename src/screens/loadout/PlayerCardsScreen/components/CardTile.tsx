@@ -41,7 +41,7 @@ export const CardTile = memo(
           )}
         </View>
         <View style={styles.tileText}>
-          <Text variant="labelSmall" align="center" numberOfLines={2}>
+          <Text variant="labelSmall" align="center" numberOfLines={3}>
             {card.name}
           </Text>
         </View>

@@ -13,7 +13,13 @@ export const PlayerHero = ({ player }: { player: NamedPlayer }) => {
 
   return (
     <HeroCard
-      art={<Avatar uri={agent?.imageUrl ?? null} size={isNarrow ? 80 : 100} />}
+      art={
+        <Avatar
+          uri={agent?.imageUrl ?? null}
+          size={isNarrow ? 80 : 100}
+          hasRing
+        />
+      }
     >
       {player.isHidden && <Icon icon={EyeOff} />}
       <Text

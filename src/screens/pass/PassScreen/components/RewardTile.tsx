@@ -55,7 +55,7 @@ export const RewardTile = memo(({ reward, onPreview }: RewardTileProps) => {
       </View>
       <RewardArt reward={reward} item={item} style={styles.art} />
       <View style={styles.name}>
-        <Text variant="labelSmall" align="center" numberOfLines={2}>
+        <Text variant="labelSmall" align="center" numberOfLines={3}>
           {name}
         </Text>
       </View>

@@ -6,6 +6,7 @@ import { FieldError } from '../../../../components/FieldError';
 import { IconButton } from '../../../../components/IconButton';
 import { Input } from '../../../../components/Input';
 import { Text } from '../../../../components/Text';
+import { useHasShortLines } from '../../../../components/useHasShortLines';
 import { MAX_GAIN, MIN_GAIN } from '../../../../modules/rank/calculator';
 import {
   createThemedStyles,
@@ -25,11 +26,12 @@ const GAIN_RANGE = { min: MIN_GAIN, max: MAX_GAIN };
 export const GainField = ({ onStep, ...inputProps }: GainFieldProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useHasShortLines();
 
   return (
     <View style={styles.field}>
-      {/* The error is beside the input because the keyboard can cover what is below it. */}
-      <View style={styles.labels}>
+      {/* The error precedes the input because the keyboard can cover what is below it. */}
+      <View style={isStacked ? styles.fullLine : styles.fill}>
         <Text variant="label">{t('rank.calculator.gain')}</Text>
         {inputProps.isInvalid ? (
           <FieldError message={t('rank.calculator.invalidGain', GAIN_RANGE)} />
@@ -51,7 +53,7 @@ export const GainField = ({ onStep, ...inputProps }: GainFieldProps) => {
         enterKeyHint="done"
         selectTextOnFocus
         maxFontSizeMultiplier={getMaxFontScale('h2')}
-        style={styles.input}
+        style={[styles.input, isStacked && styles.fill]}
       />
       <IconButton
         icon={Plus}
@@ -63,8 +65,14 @@ export const GainField = ({ onStep, ...inputProps }: GainFieldProps) => {
 };
 
 const useStyles = createThemedStyles(({ typography }) => ({
-  field: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  labels: { flex: 1 },
+  field: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+  },
+  fill: { flex: 1 },
+  fullLine: { width: '100%' },
   input: {
     width: 62,
     paddingHorizontal: spacing.xs,
