@@ -20,3 +20,8 @@ body,
   min-width: 0;
   max-width: 100%;
 }
+
+/* A field draws its own focus and error border. */
+#root input {
+  outline: none;
+}
