@@ -66,15 +66,33 @@ export const applyMutation = (node, { path, change }) => {
     : Object.fromEntries(entries);
 };
 
+/** The paths of each field's occurrences; list indexes and id keys do not make a new field. */
+const listFields = (nodes: { path: string[] }[]) => [
+  ...groupBy(
+    nodes.map(node => node.path),
+    path =>
+      path
+        .map(key => (/^(\d+|[\da-f-]{36})$/i.test(key) ? '*' : key))
+        .join('.'),
+  ).values(),
+];
+
+/** These keep the type, so they pass most schemas, and a random search rarely finds the one that matters. */
+export const listExtremeNumberMutations = (body: unknown) =>
+  listFields(
+    listNodes(body).filter(node => typeof node.value === 'number'),
+  ).flatMap(([path]) =>
+    [0, 1e18, -1e18].map(value => ({
+      path,
+      change: { kind: 'replace', value },
+    })),
+  );
+
 /** Picks a field before picking one of its occurrences, so that long lists do not crowd out the other fields. */
 export const createMutationsArbitrary = (body: unknown) => {
-  const pathsByField = groupBy(
-    listNodes(body).map(node => node.path),
-    path => path.map(key => (/^[\da-f-]+$/i.test(key) ? '*' : key)).join('.'),
-  );
   const pathArbitrary = fc
     .tuple(
-      fc.constantFrom(...pathsByField.values()),
+      fc.constantFrom(...listFields(listNodes(body))),
       fc.oneof(fc.constant(0), fc.nat()),
     )
     .map(([paths, index]) => paths[index % paths.length]);
