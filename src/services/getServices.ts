@@ -3,6 +3,7 @@ import { createApiClient } from './api/client';
 import { createGameVersion } from './api/gameVersion';
 import { createQueryClient } from './api/queryClient';
 import { createClock } from './clock';
+import './configureZod';
 import type { Device } from './device/types';
 import { createRecordDatabase } from './storage/recordDatabase';
 import type { Environment, Services } from './types';
