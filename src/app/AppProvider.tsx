@@ -4,6 +4,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { AfterFirstFrame } from '../components/AfterFirstFrame';
 import { ToastHost } from '../components/ToastHost';
 import { ServicesContext } from '../services/context';
 import { DeviceContext } from '../services/device/context';
@@ -37,7 +38,9 @@ export const AppProvider = ({
           >
             <StartupGate>
               {children}
-              <AppTasks />
+              <AfterFirstFrame>
+                <AppTasks />
+              </AfterFirstFrame>
               <ToastHost />
             </StartupGate>
           </SafeAreaProvider>

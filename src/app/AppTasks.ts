@@ -9,7 +9,7 @@ import { ignoreError } from '../utils/promises';
 import { runBackgroundTask } from './runBackgroundTask';
 import { startSystemSurfaceSync } from './systemSurfaces';
 
-/** Work that belongs to no screen and starts once the stored state is loaded. */
+/** Work that belongs to no screen and starts after the first frame. */
 export const AppTasks = () => {
   const services = useServices();
 

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { AfterFirstFrame } from '../components/AfterFirstFrame';
 import { OpenSignInContext } from '../components/OpenSignInContext';
 import { SheetProvider } from '../components/SheetProvider';
 import { useLobbyPolling } from '../modules/lobby/hooks';
@@ -22,8 +23,10 @@ export const SignedInRoot = () => {
         <SignedInNavigator />
         <SignInPrompt />
         <ShopRequestHandler />
-        <AlertsOffer />
-        <AvatarSync />
+        <AfterFirstFrame>
+          <AlertsOffer />
+          <AvatarSync />
+        </AfterFirstFrame>
       </SheetProvider>
     </OpenSignInContext>
   );

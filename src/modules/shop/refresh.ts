@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import pLimit from 'p-limit';
+import { z } from 'zod';
 import type { AccountScope } from '../../services/account/types';
 import { endpoints } from '../../services/api/endpoints';
 import { getShopStore } from '../../store/shop.store';
@@ -40,7 +41,8 @@ const fetchAndSaveShop = async (scope: AccountScope) => {
   const [storefront, storedShop] = await Promise.all([
     scope.request(
       endpoints.store.shop(scope.region, scope.accountId),
-      storefrontSchema,
+      // The request starts before the first frame, which must not wait for the schema's modules.
+      z.lazy(() => storefrontSchema),
     ),
     getShopStore(scope).load(),
   ]);

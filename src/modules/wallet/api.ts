@@ -14,6 +14,7 @@ export const walletQuery = defineStoredQuery<Wallet>({
   fetchValue: scope =>
     scope.request(
       endpoints.store.wallet(scope.region, scope.accountId),
-      walletSchema,
+      // Keeps the schema's modules out of the first frame.
+      z.lazy(() => walletSchema),
     ),
 });

@@ -6,10 +6,9 @@ import { PreviewFrame } from '../../../components/PreviewFrame';
 import { Price } from '../../../components/Price';
 import { Sheet } from '../../../components/Sheet';
 import { useCatalogueTable } from '../../../modules/catalogue/hooks';
-import { useIsOwned } from '../../../modules/inventory/hooks';
 import type { ShopItem } from '../../../modules/shop/types';
 import { spacing } from '../../../theme';
-import { OwnedTag } from '../../shared/OwnedTag';
+import { OwnershipTag } from './OwnershipTag';
 
 interface ItemPreviewSheetProps {
   item: ShopItem;
@@ -42,7 +41,6 @@ const PreviewArt = ({ item }: { item: ShopItem }) => {
 /** Open while it is mounted. */
 export const ItemPreviewSheet = ({ item, onClose }: ItemPreviewSheetProps) => {
   const { t } = useTranslation();
-  const isOwned = useIsOwned(item.itemId);
 
   return (
     <Sheet
@@ -56,7 +54,7 @@ export const ItemPreviewSheet = ({ item, onClose }: ItemPreviewSheetProps) => {
       </PreviewFrame>
       <View style={styles.footer}>
         <Price amount={item.cost} currency={item.currency} variant="h3" />
-        {isOwned && <OwnedTag />}
+        <OwnershipTag itemId={item.itemId} />
       </View>
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AfterFirstFrame } from '../../../components/AfterFirstFrame';
 import { CardFace } from '../../../components/CardFace';
 import { RarityIcon } from '../../../components/RarityIcon';
 import { RarityTag } from '../../../components/RarityTag';
@@ -9,7 +10,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { useFormatter } from '../../../i18n/format';
 import type { NightMarketOffer, Offer } from '../../../modules/shop/types';
-import { OwnedTag } from '../../shared/OwnedTag';
+import { OwnershipTag } from './OwnershipTag';
 import { SalePrice } from './SalePrice';
 import { WishlistTag } from './WishlistTag';
 import { WishlistStar } from './WishlistStar';
@@ -20,7 +21,6 @@ interface OfferHeaderProps {
 }
 
 interface OfferFaceProps extends OfferHeaderProps {
-  isOwned: boolean;
   isCompact?: boolean;
 }
 
@@ -53,7 +53,6 @@ const OfferHeader = ({ offer, isWishlisted }: OfferHeaderProps) => {
 
 export const OfferFace = ({
   offer,
-  isOwned,
   isWishlisted,
   isCompact,
 }: OfferFaceProps) => {
@@ -84,7 +83,10 @@ export const OfferFace = ({
           footer={
             <>
               <SalePrice price={discountPrice} basePrice={cost} />
-              {isOwned && <OwnedTag />}
+              {/* The inventory grows with the account, so a launch must not wait for it. */}
+              <AfterFirstFrame>
+                <OwnershipTag itemId={skinLevelId} />
+              </AfterFirstFrame>
             </>
           }
         />

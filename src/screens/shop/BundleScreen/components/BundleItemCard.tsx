@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../../components/Card';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
-import { useIsOwned } from '../../../../modules/inventory/hooks';
 import type { BundleItem } from '../../../../modules/shop/types';
 import { useIsWishlisted } from '../../../../modules/wishlist/hooks';
 import { spacing } from '../../../../theme';
 import { ItemPicture } from '../../components/ItemPicture';
 import { OFFER_CARD_HEIGHT, OfferFace } from '../../components/OfferFace';
-import { OwnedTag } from '../../../shared/OwnedTag';
+import { OwnershipTag } from '../../components/OwnershipTag';
 import { SalePrice } from '../../components/SalePrice';
 
 interface BundleItemCardProps {
@@ -20,7 +19,6 @@ interface BundleItemCardProps {
 
 export const BundleItemCard = ({ item, onPreview }: BundleItemCardProps) => {
   const { t } = useTranslation();
-  const isOwned = useIsOwned(item.itemId);
   const isWishlisted = useIsWishlisted(item.catalogueId);
 
   if (item.kind === 'skin') {
@@ -28,7 +26,6 @@ export const BundleItemCard = ({ item, onPreview }: BundleItemCardProps) => {
       <View style={styles.cell}>
         <OfferFace
           offer={{ ...item, skinLevelId: item.itemId }}
-          isOwned={isOwned}
           isWishlisted={isWishlisted}
         />
       </View>
@@ -57,7 +54,7 @@ export const BundleItemCard = ({ item, onPreview }: BundleItemCardProps) => {
             basePrice={item.cost}
             currency={item.currency}
           />
-          {isOwned && <OwnedTag />}
+          <OwnershipTag itemId={item.itemId} />
         </View>
       </Card>
     </Touchable>

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { showFailureToast } from '../../../../components/toast';
-import { useIsOwned } from '../../../../modules/inventory/hooks';
 import { useRevealedCount } from '../../../../modules/shop/hooks';
 import { revealOffers } from '../../../../modules/shop/reveals';
 import type { Offer, OfferSection } from '../../../../modules/shop/types';
@@ -26,7 +25,6 @@ export const OfferCard = memo(
     const { fill } = getRarityColors(useTheme(), offer.rarity);
     const isRevealed = useRevealedCount(section, [offer]) > 0;
     const isWishlisted = useIsWishlisted(offer.catalogueId);
-    const isOwned = useIsOwned(offer.skinLevelId);
     const isCompact = isCompactCard(height);
 
     return (
@@ -50,7 +48,6 @@ export const OfferCard = memo(
         face={
           <OfferFace
             offer={offer}
-            isOwned={isOwned}
             isWishlisted={isWishlisted}
             isCompact={isCompact}
           />

@@ -1,6 +1,8 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
+import { AfterFirstFrame } from '../../../../components/AfterFirstFrame';
 import type { ShopContent } from '../../../../modules/shop/types';
 import { DailyHeader } from './DailyHeader';
+import { InventoryLoader } from './InventoryLoader';
 import { OfferGrid } from './OfferGrid';
 import { SecondarySections } from './SecondarySections';
 
@@ -11,8 +13,6 @@ interface ShopSectionsProps {
 
 export const ShopSections = memo(({ shop, cardHeight }: ShopSectionsProps) => {
   const { snapshot } = shop;
-  // The first frame draws only the daily offers.
-  const deferredShop = useDeferredValue<ShopContent | null>(shop, null);
 
   return (
     <>
@@ -23,7 +23,10 @@ export const ShopSections = memo(({ shop, cardHeight }: ShopSectionsProps) => {
         offers={snapshot.offers}
         cardHeight={cardHeight}
       />
-      {deferredShop && <SecondarySections shop={deferredShop} />}
+      <AfterFirstFrame>
+        <InventoryLoader />
+        <SecondarySections shop={shop} />
+      </AfterFirstFrame>
     </>
   );
 });

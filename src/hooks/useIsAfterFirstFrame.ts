@@ -1,0 +1,15 @@
+import { startTransition, useEffect, useState } from 'react';
+
+/** False until the calling component has been drawn once. */
+export const useIsAfterFirstFrame = () => {
+  const [isAfterFirstFrame, setIsAfterFirstFrame] = useState(false);
+
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() =>
+      startTransition(() => setIsAfterFirstFrame(true)),
+    );
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+
+  return isAfterFirstFrame;
+};
