@@ -24,11 +24,13 @@ const getBucketRecord = (key: string) => ({
 const sortNewestFirst = (snapshots: Snapshot[]) =>
   snapshots.sort((first, second) => second.id - first.id);
 
+/** One at a time, so that frames and other reads get a turn between the months of a long history. */
 const readBuckets = async ({ records }: AccountScope, keys: string[]) => {
-  const buckets = await Promise.all(
-    keys.map(key => records.read(getBucketRecord(key))),
-  );
-  return buckets.flatMap(bucket => bucket ?? []);
+  const snapshots: Snapshot[] = [];
+  for (const key of keys) {
+    snapshots.push(...((await records.read(getBucketRecord(key))) ?? []));
+  }
+  return snapshots;
 };
 
 const invalidateHistory = async ({ queryClient }: AccountScope) => {

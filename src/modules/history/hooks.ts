@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { STALE_TIMES } from '../../config/staleTimes';
 import { combineResources, toLocalResource } from '../../hooks/resources';
 import type { Resource } from '../../hooks/types';
+import { useIsAfterFirstFrame } from '../../hooks/useIsAfterFirstFrame';
 import { useRecordStore } from '../../hooks/useRecordStore';
 import { useScope } from '../../services/account/context';
 import type { AccountScope } from '../../services/account/types';
@@ -27,9 +28,11 @@ const readersByRange = {
   },
 };
 
+type HistoryRange = keyof typeof readersByRange;
+
 /** Newest first. The `recent` range costs the same however long the history is. */
 export const useHistoryEntries = (
-  range: keyof typeof readersByRange,
+  range: HistoryRange,
   { enabled = true } = {},
 ): Resource<HistoryEntry[]> => {
   const scope = useScope();
@@ -73,11 +76,14 @@ export const useHistory = () => {
   };
 };
 
-/** Keyed by first level id. It reads the whole history, and leaves out face-down offers. */
-export const useSkinSightings = (): Resource<
-  ReadonlyMap<string, SkinSighting>
-> => {
-  const entries = useHistoryEntries('all');
+/** Keyed by first level id, without face-down offers. The whole history is read only after the first frame. */
+export const useSkinSightings = (
+  range: HistoryRange,
+): Resource<ReadonlyMap<string, SkinSighting>> => {
+  const isAfterFirstFrame = useIsAfterFirstFrame();
+  const entries = useHistoryEntries(range, {
+    enabled: range === 'recent' || isAfterFirstFrame,
+  });
   const data = useMemo(
     () => entries.data && countSightings(entries.data),
     [entries.data],

@@ -3,19 +3,18 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ResourceView } from '../../../components/ResourceView';
-import { ScrollList } from '../../../components/ScrollList';
 import { SkeletonGrid } from '../../../components/SkeletonGrid';
 import { StateCard } from '../../../components/StateCard';
 import { useSkinSightings } from '../../../modules/history/hooks';
 import { useWishlistEntries } from '../../../modules/wishlist/useWishlistEntries';
 import type { ScreenProps } from '../../../navigation/types';
 import { PushedScreen } from '../../shared/PushedScreen';
-import { ROW_HEIGHT, WishlistRow } from './components/WishlistRow';
+import { ROW_HEIGHT } from './components/WishlistRow';
+import { WishlistRows } from './components/WishlistRows';
 
 export const WishlistScreen = ({ navigation }: ScreenProps<'Wishlist'>) => {
   const { t } = useTranslation();
-  const sightings = useSkinSightings().data;
-  const resource = useWishlistEntries(sightings);
+  const resource = useWishlistEntries(useSkinSightings('recent').data);
 
   return (
     <PushedScreen
@@ -40,14 +39,7 @@ export const WishlistScreen = ({ navigation }: ScreenProps<'Wishlist'>) => {
         }
       >
         {entries => (
-          <ScrollList
-            data={entries}
-            keyExtractor={entry => entry.item.skinId}
-            renderItem={({ item }) => (
-              <WishlistRow entry={item} sightings={sightings} />
-            )}
-            onRefresh={resource.reload}
-          />
+          <WishlistRows entries={entries} onRefresh={resource.reload} />
         )}
       </ResourceView>
     </PushedScreen>

@@ -22,7 +22,7 @@ export const SkinSummary = ({ skin, lockedCount }: SkinSummaryProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrowScreen();
-  const sightingText = useSightingText(skin, useSkinSightings().data);
+  const sightingText = useSightingText(skin, useSkinSightings('all').data);
 
   return (
     <View>
