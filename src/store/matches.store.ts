@@ -51,10 +51,13 @@ export const createArchiveStore = (
   }));
   const runExclusively = pLimit(1);
 
-  const setBucket = (month: string, bucket: MonthBucket) => {
+  const setBuckets = (bucketsByMonth: ArchiveState['bucketsByMonth']) =>
     store.setState(state => ({
-      bucketsByMonth: { ...state.bucketsByMonth, [month]: bucket },
+      bucketsByMonth: { ...state.bucketsByMonth, ...bucketsByMonth },
     }));
+
+  const setBucket = (month: string, bucket: MonthBucket) => {
+    setBuckets({ [month]: bucket });
     return bucket;
   };
 
@@ -89,13 +92,21 @@ export const createArchiveStore = (
   const replaceMissingBucket = async (month: string) =>
     month in (await readIndex()) ? restoreBucket(month) : EMPTY_BUCKET;
 
+  const readStoredBucket = async (month: string) =>
+    (await records.read(getMonthRecord(month))) ?? replaceMissingBucket(month);
+
   const readBucket = async (month: string) =>
     store.getState().bucketsByMonth[month] ??
-    setBucket(
-      month,
-      (await records.read(getMonthRecord(month))) ??
-        (await replaceMissingBucket(month)),
+    setBucket(month, await readStoredBucket(month));
+
+  const readBuckets = async (months: string[]) => {
+    const entries = await Promise.all(
+      months
+        .filter(month => !store.getState().bucketsByMonth[month])
+        .map(async month => [month, await readStoredBucket(month)] as const),
     );
+    setBuckets(Object.fromEntries(entries));
+  };
 
   /** The index is written first, so an interruption never leaves a bucket unlisted. */
   const writeBucket = async (month: string, bucket: MonthBucket) => {
@@ -118,6 +129,9 @@ export const createArchiveStore = (
     loadIndex: () => runExclusively(readIndex),
 
     loadBucket: (month: string) => runExclusively(readBucket, month),
+
+    /** Changes the state once, so that subscribers do not re-render for every month. */
+    loadBuckets: (months: string[]) => runExclusively(readBuckets, months),
 
     /** Nothing is written when `change` returns its argument. */
     updateBucket: (

@@ -63,9 +63,12 @@ export const readSelection = async (
   selection: MatchSelection,
 ) => {
   const archive = getArchiveStore(scope);
-  const index = await archive.loadIndex();
+  const months = listMonths(await archive.loadIndex(), selection.queueId);
+  if (selection.count === Infinity) {
+    await archive.loadBuckets(months);
+  }
   let matchCount = 0;
-  for (const month of listMonths(index, selection.queueId)) {
+  for (const month of months) {
     if (matchCount >= selection.count) {
       break;
     }

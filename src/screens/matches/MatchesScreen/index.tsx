@@ -24,6 +24,7 @@ export const MatchesScreen = () => {
   // Read alongside the matches, so that the first rows already have their names.
   useCatalogueTable('maps');
   useCatalogueTable('agents');
+  useCatalogueTable('queues');
 
   return (
     <TabScreen
