@@ -7,6 +7,7 @@ import {
 } from '@shopify/flash-list';
 import { useCallback, useContext, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsAfterFirstFrame } from '../hooks/useIsAfterFirstFrame';
 import { spacing } from '../theme';
 import { IsInScrollViewContext, IsInSheetContext } from './layoutContexts';
 import { useScrollProps } from './useScrollProps';
@@ -30,6 +31,9 @@ interface ScrollListProps<Item> extends Omit<
 // By default FlashList anchors to the first visible item, which hides rows that are added above it.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+/** How far beyond the viewport rows are mounted, in points. */
+const DRAW_DISTANCE = 250;
+
 /** A recycling list or grid as the body of a screen or a tall sheet. */
 export const ScrollList = <Item,>({
   renderItem,
@@ -43,6 +47,8 @@ export const ScrollList = <Item,>({
   const isInSheet = useContext(IsInSheetContext);
   const SheetScrollView = useBottomSheetScrollableCreator();
   const scrollProps = useScrollProps(onRefresh);
+  // FlashList would otherwise mount the rows beyond the viewport before it draws the visible ones.
+  const drawDistance = useIsAfterFirstFrame() ? DRAW_DISTANCE : 0;
   // FlashList has no column gap, so every cell is padded and the list's margin shrinks to match.
   const cellPadding = gap / 2;
 
@@ -71,6 +77,7 @@ export const ScrollList = <Item,>({
     <IsInScrollViewContext value>
       <FlashList
         {...scrollProps}
+        drawDistance={drawDistance}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         renderScrollComponent={isInSheet ? SheetScrollView : undefined}
         {...props}
