@@ -6,7 +6,10 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import { applyAlpha, radii, useTheme } from '../theme';
 import { GradientFill } from './GradientFill';
 import { SweepContext } from './SkeletonGroup';
@@ -18,6 +21,23 @@ interface SkeletonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const Sweep = ({ progress }: { progress: SharedValue<number> }) => {
+  const { colors, isDark } = useTheme();
+  const sweepStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${progress.get() * 200 - 100}%` }],
+  }));
+  const opacities = [0, isDark ? 0.06 : 0.6, 0];
+
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, sweepStyle]}>
+      <GradientFill
+        direction="horizontal"
+        colors={opacities.map(alpha => applyAlpha(colors.white, alpha))}
+      />
+    </Animated.View>
+  );
+};
+
 /** One placeholder shape. It is animated inside a `SkeletonGroup`, which `ResourceView` provides. */
 export const Skeleton = ({
   height,
@@ -27,14 +47,10 @@ export const Skeleton = ({
 }: SkeletonProps) => {
   const { colors, isDark } = useTheme();
   const progress = useContext(SweepContext);
-  const sweepStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: `${(progress?.get() ?? 0) * 200 - 100}%` }],
-  }));
   // Translucent in the dark themes, where an opaque shape would be darker than the page's glow.
   const backgroundColor = isDark
     ? applyAlpha(colors.text3, 0.15)
     : colors.raised;
-  const sweepOpacities = [0, isDark ? 0.06 : 0.6, 0];
 
   return (
     <View
@@ -44,12 +60,7 @@ export const Skeleton = ({
         style,
       ]}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, sweepStyle]}>
-        <GradientFill
-          direction="horizontal"
-          colors={sweepOpacities.map(alpha => applyAlpha(colors.white, alpha))}
-        />
-      </Animated.View>
+      {progress && <Sweep progress={progress} />}
     </View>
   );
 };

@@ -1,4 +1,4 @@
-import { createContext, useEffect } from 'react';
+import { createContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import {
@@ -10,8 +10,10 @@ import {
 import { spacing } from '../theme';
 
 const SWEEP_DURATION_MS = 1200;
+/** Stored data arrives sooner, so most skeletons never mount their gradients and animated styles. */
+const SWEEP_DELAY_MS = 400;
 
-/** The sweep's progress, from 0 to 1. */
+/** The sweep's progress, from 0 to 1; null until it starts. */
 export const SweepContext = createContext<SharedValue<number> | null>(null);
 
 /** Announces loading once, and drives every `Skeleton` inside it from one animation. */
@@ -21,11 +23,16 @@ export const SkeletonGroup = ({
 }: Pick<ViewProps, 'style' | 'children'>) => {
   const { t } = useTranslation();
   const progress = useSharedValue(0);
+  const [isSweeping, setIsSweeping] = useState(false);
 
   useEffect(() => {
-    progress.set(
-      withRepeat(withTiming(1, { duration: SWEEP_DURATION_MS }), -1),
-    );
+    const timer = setTimeout(() => {
+      setIsSweeping(true);
+      progress.set(
+        withRepeat(withTiming(1, { duration: SWEEP_DURATION_MS }), -1),
+      );
+    }, SWEEP_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [progress]);
 
   return (
@@ -35,7 +42,9 @@ export const SkeletonGroup = ({
       aria-label={t('common.loading')}
       style={[styles.group, style]}
     >
-      <SweepContext value={progress}>{children}</SweepContext>
+      <SweepContext value={isSweeping ? progress : null}>
+        {children}
+      </SweepContext>
     </View>
   );
 };
