@@ -8,6 +8,7 @@ import { SECOND_MS } from '../utils/time';
  */
 export const useClock = <Value extends string | number | boolean | null>(
   selectValue: (now: number) => Value,
+  { isPaused = false } = {},
 ): Value => {
   const { clock } = useServices();
 
@@ -23,7 +24,9 @@ export const useClock = <Value extends string | number | boolean | null>(
           SECOND_MS - (clock.getTime() % SECOND_MS),
         );
       };
-      scheduleTick();
+      if (!isPaused) {
+        scheduleTick();
+      }
       const unsubscribe = clock.subscribeToOffset(onTick);
 
       return () => {
@@ -31,7 +34,7 @@ export const useClock = <Value extends string | number | boolean | null>(
         unsubscribe();
       };
     },
-    [clock],
+    [clock, isPaused],
   );
 
   return useSyncExternalStore(subscribe, () =>

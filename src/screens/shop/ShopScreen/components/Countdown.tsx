@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +18,11 @@ interface CountdownProps {
 const useCountdown = (nextResetAt: number) => {
   const { t } = useTranslation();
   const { formatCountdown } = useFormatter();
-  const time = useClock(now => formatCountdown(nextResetAt - now));
+  // The Shop stays mounted under other tabs and screens.
+  const isPaused = !useIsFocused();
+  const time = useClock(now => formatCountdown(nextResetAt - now), {
+    isPaused,
+  });
   return { time, label: t('shop.daily.countdown', { time }) };
 };
 
