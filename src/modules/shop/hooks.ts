@@ -92,3 +92,13 @@ export const useRevealedCount = (
         shop?.revealedIds[section].includes(offer.skinLevelId),
       ).length,
   );
+
+export const useAreRevealed = (
+  section: OfferSection,
+  offers: readonly Offer[],
+) =>
+  useStore(getShopStore(useScope()), ({ value: shop }) =>
+    offers.every(offer =>
+      shop?.revealedIds[section].includes(offer.skinLevelId),
+    ),
+  );

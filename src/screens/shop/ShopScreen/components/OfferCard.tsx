@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { showFailureToast } from '../../../../components/toast';
-import { useRevealedCount } from '../../../../modules/shop/hooks';
+import { useAreRevealed } from '../../../../modules/shop/hooks';
 import { revealOffers } from '../../../../modules/shop/reveals';
 import type { Offer, OfferSection } from '../../../../modules/shop/types';
 import { useIsWishlisted } from '../../../../modules/wishlist/hooks';
@@ -23,7 +23,7 @@ export const OfferCard = memo(
   ({ section, offer, index, height, reserveDelay }: OfferCardProps) => {
     const scope = useScope();
     const { fill } = getRarityColors(useTheme(), offer.rarity);
-    const isRevealed = useRevealedCount(section, [offer]) > 0;
+    const isRevealed = useAreRevealed(section, [offer]);
     const isWishlisted = useIsWishlisted(offer.catalogueId);
     const isCompact = isCompactCard(height);
 

@@ -2,7 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button';
 import { showFailureToast } from '../../../../components/toast';
-import { useRevealedCount } from '../../../../modules/shop/hooks';
+import { useAreRevealed } from '../../../../modules/shop/hooks';
 import { revealOffers } from '../../../../modules/shop/reveals';
 import type { Offer, OfferSection } from '../../../../modules/shop/types';
 import { useScope } from '../../../../services/account/context';
@@ -15,9 +15,9 @@ interface RevealAllButtonProps {
 export const RevealAllButton = ({ section, offers }: RevealAllButtonProps) => {
   const { t } = useTranslation();
   const scope = useScope();
-  const revealedCount = useRevealedCount(section, offers);
+  const areRevealed = useAreRevealed(section, offers);
 
-  if (revealedCount === offers.length) {
+  if (areRevealed) {
     return null;
   }
   return (
