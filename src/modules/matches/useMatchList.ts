@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { toLocalResource } from '../../hooks/resources';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -63,6 +63,11 @@ export const useMatchList = () => {
   useRefetchOnFocus(REFETCHED_QUERY_KEYS);
   useEffect(() => startBackfill(scope), [scope]);
 
+  const selectQueue = useCallback(
+    (queueId: string | null) => setSelection({ queueId, count: PAGE_SIZE }),
+    [],
+  );
+
   const { failure } = useRemoteResource(syncing);
   const entries = stored.data ?? [];
   const isFull = entries.length === selection.count;
@@ -84,8 +89,7 @@ export const useMatchList = () => {
     },
     queueId: selection.queueId,
     isLoadingMore: !isFull && syncing.isPending && selection.count > PAGE_SIZE,
-    selectQueue: (queueId: string | null) =>
-      setSelection({ queueId, count: PAGE_SIZE }),
+    selectQueue,
     loadMore: () => {
       if (isFull) {
         setSelection({ ...selection, count: selection.count + PAGE_SIZE });

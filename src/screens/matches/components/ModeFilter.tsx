@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '../../../components/ChipRow';
 import {
@@ -11,7 +12,7 @@ interface ModeFilterProps {
   onChange(queueId: string | null): void;
 }
 
-export const ModeFilter = ({ queueId, onChange }: ModeFilterProps) => {
+export const ModeFilter = memo(({ queueId, onChange }: ModeFilterProps) => {
   const { t } = useTranslation();
   const getQueueName = useQueueName();
   const queueIds = usePlayedQueueIds();
@@ -27,4 +28,4 @@ export const ModeFilter = ({ queueId, onChange }: ModeFilterProps) => {
       onChange={onChange}
     />
   ) : null;
-};
+});
