@@ -28,10 +28,14 @@ Object.assign(TextInput.State, {
 document.addEventListener(
   'scroll',
   ({ target }) => {
-    if (
-      target instanceof Element &&
-      getComputedStyle(target).overflowY === 'hidden'
-    ) {
+    if (!(target instanceof Element)) {
+      return;
+    }
+    const { overflowX, overflowY } = getComputedStyle(target);
+    if (overflowX === 'hidden' && target.scrollLeft !== 0) {
+      target.scrollLeft = 0;
+    }
+    if (overflowY === 'hidden') {
       target.scrollTop = 0;
     }
   },
