@@ -35,6 +35,10 @@ test('every screen passes axe in dark and light, with 44-point targets', async (
 
   await app.signIn();
   for (const screen of SCREEN_TOUR) {
+    if (screen.name === screen.tab && screen.tab !== 'Shop') {
+      // A relaunch unmounts the earlier tabs, which axe and each theme switch would also process.
+      await app.launch();
+    }
     await visitScreen(page, t, screen);
     await checkScreen(screen.name);
   }
