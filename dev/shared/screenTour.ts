@@ -33,7 +33,7 @@ export const SCREEN_TOUR = TABS.flatMap(({ tab, rows }) =>
   })),
 );
 
-/** Call before signing in. */
+/** Call before signing in. The account needs matches, items, and a first offer with levels and a clip. */
 export const setUpTour = async (
   standIn: StandInControl,
   username: Username = 'collector',

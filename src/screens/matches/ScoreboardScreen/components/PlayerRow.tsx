@@ -109,6 +109,10 @@ const styles = StyleSheet.create({
   },
   position: { minWidth: 18 },
   medals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  medalLine: { marginLeft: AVATAR_SIZE + spacing.sm, paddingVertical: 2 },
+  medalLine: {
+    marginLeft: AVATAR_SIZE + spacing.sm,
+    marginRight: spacing.sm,
+    paddingVertical: 2,
+  },
   figures: { alignItems: 'flex-end' },
 });
