@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
+import { useEffect } from 'react';
 import { useActiveAccount } from '../../../modules/accounts/hooks';
 import { useCatalogueEdition } from '../../../modules/catalogue/hooks';
 import { loadoutQuery } from '../../../modules/loadout/api';
 import { updateAvatar } from '../../../modules/loadout/avatar';
+import { getShopQueryOptions } from '../../../modules/shop/api';
 import { useScope } from '../../../services/account/context';
-import { getShopStore } from '../../../store/shop.store';
 import { ignoreError } from '../../../utils/promises';
 
 /**
@@ -17,11 +16,11 @@ export const AvatarSync = () => {
   const scope = useScope();
   const editionId = useCatalogueEdition()?.id;
   const lacksAvatar = useActiveAccount()?.avatarUrl === null;
-  const [mountedAt] = useState(Date.now);
-  const shouldFetch = useStore(
-    getShopStore(scope),
-    ({ value: shop }) => lacksAvatar && (shop?.updatedAt ?? 0) >= mountedAt,
-  );
+  const { isSuccess: hasShopArrived } = useQuery({
+    ...getShopQueryOptions(scope),
+    enabled: false,
+  });
+  const shouldFetch = lacksAvatar && hasShopArrived;
   const { data: cardId } = useQuery({
     ...loadoutQuery.getFetchOptions(scope),
     enabled: false,
