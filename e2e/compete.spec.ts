@@ -108,3 +108,20 @@ test('a changed shape gives Premier and esports a retry card each, before their 
     await app.pressButton('Back');
   }
 });
+
+test('a long Premier season shows ten matches at a time', async ({
+  app,
+  page,
+  standIn,
+}) => {
+  await standIn.configureAccount({ username: 'premier', matchCount: 44 });
+  await app.signIn('premier');
+  await app.openTab('More');
+  await app.pressButton(/^Premier/);
+  const matchRows = page.getByRole('button', { name: /^(Victory|Defeat),/ });
+  await expect(matchRows).toHaveCount(10);
+
+  await app.pressButton('Show more matches');
+
+  await expect(matchRows).toHaveCount(15);
+});

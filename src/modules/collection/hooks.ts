@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { combineResources } from '../../hooks/resources';
 import type { Resource } from '../../hooks/types';
 import { useCatalogueTable } from '../catalogue/hooks';
@@ -19,12 +19,14 @@ import type {
 export const useCollectionSummary = (): Resource<CollectionSummary> => {
   const inventory = useInventory();
   const skins = useCatalogueTable('skins');
+  // The summary's cost grows with the inventory, so the rest of the screen is drawn first.
+  const skinTable = useDeferredValue(skins.data);
   const data = useMemo(
     () =>
       inventory.data &&
-      skins.data &&
-      summarizeCollection(inventory.data, skins.data),
-    [inventory.data, skins.data],
+      skinTable &&
+      summarizeCollection(inventory.data, skinTable),
+    [inventory.data, skinTable],
   );
   return { ...combineResources({ inventory, skins }), data };
 };
