@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { ItemTile } from '../../src/components/ItemTile';
 import { Picture } from '../../src/components/Picture';
@@ -18,6 +19,14 @@ describe('a Picture that failed to load', () => {
 
   test('removes the image', () => {
     expect(queryImage()).toBeNull();
+  });
+
+  test('loads again when the connection returns', () => {
+    act(() => {
+      onlineManager.setOnline(false);
+      onlineManager.setOnline(true);
+    });
+    expect(queryImage()).toHaveProp('uri', 'first.png');
   });
 
   test('loads the next URI when its cell is recycled', () => {

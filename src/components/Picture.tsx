@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
 import ImageIcon from 'lucide-react-native/icons/image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDevice } from '../services/device/context';
 import type { ImageProps } from '../services/device/types';
@@ -28,6 +29,13 @@ export const Picture = ({
   // Holds the URI rather than a flag, so a recycled list cell does not inherit the failure.
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const canLoad = uri !== null && uri !== failedUri;
+
+  useEffect(() => {
+    // A picture that failed offline loads again when the connection changes.
+    if (failedUri !== null) {
+      return onlineManager.subscribe(() => setFailedUri(null));
+    }
+  }, [failedUri]);
 
   const handleError = () => {
     setFailedUri(uri);
