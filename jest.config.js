@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const untranspiledPackages =
   '@?react-native|@react-navigation|@shopify|@gorhom|lucide|p-limit|yocto-queue|d3-|set-cookie-parser|react-error-boundary';
 
@@ -7,6 +9,10 @@ const sharedOptions = {
 };
 
 module.exports = {
+  // The default leaves one core idle, which halves a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  globalSetup: './__tests__/support/startStandIns.js',
+  globalTeardown: './__tests__/support/stopStandIns.js',
   testTimeout: 30_000,
   projects: [
     {

@@ -10,23 +10,20 @@ import {
 } from '../../dev/stand-in/client/control';
 import { TEST_LOGINS, type Username } from '../../dev/stand-in/client/logins';
 import { createStandInTransport } from '../../dev/stand-in/client/transport';
-import {
-  type RunningStandIn,
-  startStandIn,
-} from '../../dev/stand-in/startStandIn';
 import { loadStoredState } from '../../src/app/loadStoredState';
 import { getAccountScope } from '../../src/modules/accounts/registry';
 import { createSignInFlow } from '../../src/modules/accounts/signInFlow';
 import { getServices } from '../../src/services/getServices';
 import type { Services } from '../../src/services/types';
 import { waitUntil } from './waitUntil';
+import { setUpStandInServer } from './standInServer';
 
 export const getPuuid = (username: Username) =>
   TEST_LOGINS.find(login => login.username === username).puuid;
 
 /** Gives the test file a stand-in, and each test a reset stand-in and an empty phone. */
 export const setUpHarness = ({ replay = false } = {}) => {
-  let server: RunningStandIn;
+  const server = setUpStandInServer({ replay });
 
   const harness = {
     standIn: undefined as StandInControl,
@@ -99,8 +96,7 @@ export const setUpHarness = ({ replay = false } = {}) => {
       ),
   };
 
-  beforeAll(async () => {
-    server = await startStandIn({ replay });
+  beforeAll(() => {
     harness.standIn = createStandInControl(server.url);
   });
   beforeEach(async () => {
@@ -109,7 +105,6 @@ export const setUpHarness = ({ replay = false } = {}) => {
     focusManager.setFocused(true);
     await harness.standIn.reset();
   });
-  afterAll(() => server.stop());
 
   return harness;
 };

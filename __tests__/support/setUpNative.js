@@ -15,3 +15,6 @@ Reanimated.setUpTests();
 Reanimated.configureReanimatedLogger({
   level: Reanimated.ReanimatedLogLevel.error,
 });
+
+// React captures a stack for every element, and jest raises this limit to 100 frames.
+Error.stackTraceLimit = 10;

@@ -6,10 +6,7 @@ import {
 import { TEST_LOGINS } from '../../dev/stand-in/client/logins';
 import { createStandInTransport } from '../../dev/stand-in/client/transport';
 import { CLIENT_PLATFORM } from '../../dev/stand-in/game/clientPlatform';
-import {
-  type RunningStandIn,
-  startStandIn,
-} from '../../dev/stand-in/startStandIn';
+import { setUpStandInServer } from './standInServer';
 
 export const AUTHORIZE_PARAMETERS = {
   client_id: 'play-valorant-web-prod',
@@ -27,7 +24,7 @@ export const HISTORY_PATH = `/match-history/v1/history/${puuid}`;
 
 /** Gives each test a reset stand-in and a signed-in HTTP client that uses none of the app's code. */
 export const setUpStandInSession = ({ replay = false } = {}) => {
-  let server: RunningStandIn;
+  const server = setUpStandInServer({ replay });
 
   const session = {
     standInUrl: '',
@@ -66,8 +63,7 @@ export const setUpStandInSession = ({ replay = false } = {}) => {
     },
   };
 
-  beforeAll(async () => {
-    server = await startStandIn({ replay });
+  beforeAll(() => {
     session.standInUrl = server.url;
     session.control = createStandInControl(server.url);
   });
@@ -75,7 +71,6 @@ export const setUpStandInSession = ({ replay = false } = {}) => {
     await session.control.reset();
     await session.signIn();
   });
-  afterAll(() => server.stop());
 
   return session;
 };

@@ -1,0 +1,1 @@
+module.exports = () => global.standIns.forEach(standIn => standIn.stop());
