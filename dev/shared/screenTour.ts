@@ -60,7 +60,7 @@ const closeSheetsAndScreens = async (page: Page, t: TFunction) => {
 };
 
 /** Goes from any screen or sheet to the root of `tab`, in its default view. */
-export const openTabRoot = async (page: Page, t: TFunction, tab: TabName) => {
+const openTabRoot = async (page: Page, t: TFunction, tab: TabName) => {
   await closeSheetsAndScreens(page, t);
   const tabIndex = TABS.findIndex(entry => entry.tab === tab);
   await page.getByRole('tab').nth(tabIndex).click();

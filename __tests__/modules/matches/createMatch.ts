@@ -1,7 +1,7 @@
 import { matchResponseSchema } from '../../../src/modules/matches/schema/match';
 
-export const RED_IDS = ['r1', 'r2', 'r3', 'r4', 'r5'];
-export const BLUE_IDS = ['b1', 'b2', 'b3', 'b4', 'b5'];
+const RED_IDS = ['r1', 'r2', 'r3', 'r4', 'r5'];
+const BLUE_IDS = ['b1', 'b2', 'b3', 'b4', 'b5'];
 
 export const createPlayer = (subject: string, stats = {}, fields = {}) => ({
   subject,

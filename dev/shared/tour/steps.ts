@@ -5,7 +5,7 @@ import type { Locate, Step } from './types';
 type Role = Parameters<Page['getByRole']>[0];
 
 /** Matches the translation of `key` with any value in each placeholder. */
-export const createPattern = (t: TFunction, key: ParseKeys) =>
+const createPattern = (t: TFunction, key: ParseKeys) =>
   new RegExp(
     t(key)
       .split(/\{\{.+?\}\}/)

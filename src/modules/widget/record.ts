@@ -15,7 +15,7 @@ interface WidgetSource {
 }
 
 /** The highest cost. A tie goes to the higher rarity, then to the first. */
-export const findBestOffer = (offers: readonly Offer[]): Offer | undefined =>
+const findBestOffer = (offers: readonly Offer[]): Offer | undefined =>
   [...offers].sort(
     (first, second) =>
       (second.cost ?? -1) - (first.cost ?? -1) ||
