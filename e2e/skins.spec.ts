@@ -106,9 +106,7 @@ test('skin detail mentions the current shop only after the offer is revealed', a
   await app.pressButton('Reveal all');
   await app.pressButton(/Cinderfall Rifle.*2,175/);
 
-  await expect(
-    page.getByText('In your shop today · seen once'),
-  ).toBeVisible();
+  await expect(page.getByText('In your shop today · seen once')).toBeVisible();
   await expect(page.getByText('estimate')).toHaveCount(0);
 });
 
