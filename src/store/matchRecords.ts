@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { timestampSchema } from './monthBuckets';
 
 /** In the order in which they are shown. */
 export const MEDALS = ['mvp', 'teamMvp', 'ace', 'clutch', 'topFrag'] as const;
@@ -40,9 +41,6 @@ const matchPlayerSchema = z.object({
   aceRounds: z.array(z.number()),
   clutchRounds: z.array(z.number()),
 });
-
-/** The upper bound keeps the month key to a four-digit year. */
-export const timestampSchema = z.number().min(0).max(Date.UTC(9999, 0));
 
 const historyEntrySchema = z.object({
   id: z.string().min(1),

@@ -4,6 +4,7 @@ import { RARITIES } from '../config/rarities';
 import type { AccountScope } from '../services/account/types';
 import { memoizeByOwner } from '../utils/memoizeByOwner';
 import { createRecordStore } from './createRecordStore';
+import { timestampSchema } from './monthBuckets';
 
 /** A copy of the catalogue's row. Every field is null until the catalogue has the item. */
 export const descriptionSchema = z.object({
@@ -19,9 +20,6 @@ const offerSchema = descriptionSchema.extend({
   /** The full price in points; null when the response has none. */
   cost: z.number().nullable(),
 });
-
-/** Bounded, because it becomes part of a storage key with a four-digit year. */
-const timestampSchema = z.number().min(0).max(Date.UTC(9999, 0));
 
 export const snapshotSchema = z.object({
   /** `nextResetAt` rounded to ten minutes. */

@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import { mediaUrlSchema } from '../../services/api/schema';
-import {
-  archiveEntrySchema,
-  matchSchema,
-  timestampSchema,
-} from '../../store/matchRecords';
+import { archiveEntrySchema, matchSchema } from '../../store/matchRecords';
+import { timestampSchema } from '../../store/monthBuckets';
 import { presetsSchema } from '../../store/presets.store';
 import { snapshotSchema } from '../../store/shop.store';
 import { wishlistSchema } from '../../store/wishlist.store';

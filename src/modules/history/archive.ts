@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { AccountScope } from '../../services/account/types';
+import { toMonthKey } from '../../store/monthBuckets';
 import { snapshotSchema } from '../../store/shop.store';
 import { groupBy } from '../../utils/collections';
 import type { Snapshot } from '../shop/types';
@@ -11,9 +12,8 @@ const BUCKET_KEY_PREFIX = 'snapshots/';
 
 const bucketSchema = z.array(snapshotSchema);
 
-/** Uses the UTC month, so that a snapshot id maps to one bucket in every time zone. */
 const getBucketKey = (timestamp: number) =>
-  BUCKET_KEY_PREFIX + new Date(timestamp).toISOString().slice(0, 7);
+  BUCKET_KEY_PREFIX + toMonthKey(timestamp);
 
 const getBucketRecord = (key: string) => ({
   key,

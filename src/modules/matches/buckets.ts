@@ -1,8 +1,8 @@
+import { toMonthKey } from '../../store/monthBuckets';
 import type { HistoryEntry, MonthBucket, MonthIndex } from './types';
 
-/** `2027-01`. It is in UTC, so a match stays in its bucket when the player travels. */
 export const getMonthKey = ({ startedAt }: Pick<HistoryEntry, 'startedAt'>) =>
-  new Date(startedAt).toISOString().slice(0, 7);
+  toMonthKey(startedAt);
 
 export const compareNewestFirst = (first: HistoryEntry, second: HistoryEntry) =>
   second.startedAt - first.startedAt;

@@ -4,7 +4,7 @@ import {
   idSchema,
   optionalIdSchema,
 } from '../../../services/api/schema';
-import { timestampSchema } from '../../../store/matchRecords';
+import { timestampSchema } from '../../../store/monthBuckets';
 
 const codeSchema = z.string().toLowerCase().catch('');
 const countSchema = z.number().catch(0);

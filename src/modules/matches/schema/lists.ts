@@ -4,7 +4,7 @@ import {
   idSchema,
   optionalIdSchema,
 } from '../../../services/api/schema';
-import { timestampSchema } from '../../../store/matchRecords';
+import { timestampSchema } from '../../../store/monthBuckets';
 import type { HistoryEntry, HistoryPage, RatingUpdate } from '../types';
 
 const historyRowSchema = z
