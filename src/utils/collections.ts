@@ -26,3 +26,27 @@ export const splitIntoChunks = <Item>(
   Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
+
+/** Stable. It sorts groups of equal keys, so it takes linear time when few keys are distinct. */
+export const sortDescendingBy = <Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => number,
+) =>
+  [...groupBy(items, getKey)]
+    .sort(([firstKey], [secondKey]) => secondKey - firstKey)
+    .flatMap(([, group]) => group);
+
+/** Stable. Items whose key is not in `orderedKeys` come last. */
+export const sortByKeyOrder = <Item, Key>(
+  items: readonly Item[],
+  orderedKeys: readonly Key[],
+  getKey: (item: Item) => Key,
+) => {
+  const getSortIndex = (item: Item) => {
+    const index = orderedKeys.indexOf(getKey(item));
+    return index === -1 ? orderedKeys.length : index;
+  };
+  return [...items].sort(
+    (first, second) => getSortIndex(first) - getSortIndex(second),
+  );
+};

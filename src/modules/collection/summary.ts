@@ -1,5 +1,5 @@
 import { getRarityRank } from '../../config/rarities';
-import { groupBy, sumBy } from '../../utils/collections';
+import { sortDescendingBy, sumBy } from '../../utils/collections';
 import type { CatalogueTable, Skin } from '../catalogue/types';
 import type { Inventory } from '../inventory/types';
 import { countOwnedItems, listOwnedSkins } from './ownedItems';
@@ -15,9 +15,7 @@ export const summarizeCollection = (
   const countsByKind = countOwnedItems(inventory, ownedSkins.length);
   return {
     itemCount: sumBy(Object.values(countsByKind), count => count),
-    imageUrls: [...groupBy(ownedSkins, skin => skin.rarity)]
-      .sort(([a], [b]) => getRarityRank(b) - getRarityRank(a))
-      .flatMap(([, group]) => group)
+    imageUrls: sortDescendingBy(ownedSkins, skin => getRarityRank(skin.rarity))
       .slice(0, SUMMARY_IMAGE_COUNT)
       .flatMap(skin => skin.imageUrl ?? []),
   };

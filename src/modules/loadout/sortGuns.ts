@@ -1,3 +1,4 @@
+import { sortByKeyOrder } from '../../utils/collections';
 import type { CatalogueTable, Weapon } from '../catalogue/types';
 import type { Gun } from './types';
 
@@ -16,9 +17,5 @@ export const sortGuns = (guns: Gun[], weapons: CatalogueTable<Weapon>) => {
   const orderedIds = CATEGORY_ORDER.flatMap(category =>
     weapons.rows.filter(row => row.category === category).map(row => row.id),
   );
-  const getSortIndex = ({ weaponId }: Gun) => {
-    const index = orderedIds.indexOf(weaponId);
-    return index === -1 ? orderedIds.length : index;
-  };
-  return [...guns].sort((a, b) => getSortIndex(a) - getSortIndex(b));
+  return sortByKeyOrder(guns, orderedIds, gun => gun.weaponId);
 };

@@ -1,5 +1,5 @@
 import { getRarityRank } from '../../config/rarities';
-import { groupBy } from '../../utils/collections';
+import { sortDescendingBy } from '../../utils/collections';
 import type { SkinFilters, SkinListing } from './types';
 
 export const DEFAULT_SKIN_FILTERS: SkinFilters = {
@@ -33,16 +33,11 @@ const matchesFilters = (
 export const applySkinFilters = (
   skins: readonly SkinListing[],
   filters: SkinFilters,
-) => {
-  // There are few distinct keys, so sorting their groups takes linear time.
-  const groups = groupBy(
+) =>
+  sortDescendingBy(
     skins.filter(skin => matchesFilters(skin, filters)),
     sortKeyGetters[filters.sortOrder],
   );
-  return [...groups]
-    .sort(([keyA], [keyB]) => keyB - keyA)
-    .flatMap(([, group]) => group);
-};
 
 export const countActiveFilters = ({
   ownership,
