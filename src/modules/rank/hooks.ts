@@ -6,7 +6,7 @@ import { getDivision, isRankedTier } from './tiers';
 
 export const useOwnRank = () => useStoredQuery(ownRankQuery);
 
-/** The names are bundled because the catalogue's are in upper case. */
+/** The names are bundled, so they show without the catalogue's rank table. */
 export const useTierName = (tier: number): string => {
   const { t } = useTranslation();
   const division = getDivision(tier);
